@@ -1,0 +1,50 @@
+const CACHE_PREFIX = 'cache:';
+
+/** Returns the key of data that the server can supply again. It is evicted when storage is full. */
+export function getCacheKey(name) {
+  return `${CACHE_PREFIX}${name}`;
+}
+
+/** Returns the key of data that belongs to the account `userId`. */
+export function getAccountKey(userId, name) {
+  return `account:${userId}:${name}`;
+}
+
+/** Resolves to the value at `key`, or to null when it is missing, unreadable or corrupt. */
+export async function readJson(storage, key) {
+  try {
+    return JSON.parse(await storage.getItem(key));
+  } catch {
+    return null;
+  }
+}
+
+export async function listKeys(storage, prefix) {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+export async function removeKeys(storage, keys) {
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
+
+/** Writes data that exists nowhere else. When storage is full, it evicts the cache and retries. */
+export async function writeJson(storage, key, value) {
+  const text = JSON.stringify(value);
+  try {
+    await storage.setItem(key, text);
+  } catch {
+    await removeKeys(storage, await listKeys(storage, CACHE_PREFIX));
+    await storage.setItem(key, text);
+  }
+}
+
+/** Writes data that the app can do without. Resolves to whether the write succeeded. */
+export async function tryWriteJson(storage, key, value) {
+  try {
+    await storage.setItem(key, JSON.stringify(value));
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,15 @@
+export const IMPACT_TAG_ICONS = {
+  'local-owned': 'home',
+  'eco-built': 'hammer',
+  'community-project': 'people',
+  cooperative: 'git-network',
+  'fair-wages': 'cash',
+  'job-training': 'school',
+  'renewable-energy': 'sunny',
+  organic: 'nutrition',
+  'fair-trade': 'ribbon',
+  regional: 'basket',
+  'wildlife-protection': 'paw',
+  'cultural-heritage': 'color-palette',
+  'natural-heritage': 'leaf',
+};

@@ -1,0 +1,11 @@
+import { callFunction } from '../../common/firebase/callFunction';
+import { getDocument } from '../../common/firebase/documents';
+
+/** Resolves to `{ impactTags, confirmedAt }`, or to null when `userId` has confirmed no visit. */
+export function getVisitConfirmation(firebaseClient, userId, placeId) {
+  return getDocument(firebaseClient, `visitConfirmations/${userId}_${placeId}`);
+}
+
+export function confirmVisit(firebaseClient, placeId, impactTags) {
+  return callFunction(firebaseClient, 'confirmVisit', { placeId, impactTags });
+}
