@@ -1,0 +1,70 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const MAX_EDGE_PIXELS = 1600;
+const MAX_BYTE_COUNT = 1_000_000;
+const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2];
+
+async function renderWithinMaxEdge(uri) {
+  // The picker can report dimensions before EXIF rotation, so they are read from the decoded image.
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
+  try {
+    if (Math.max(image.width, image.height) <= MAX_EDGE_PIXELS) return image;
+    const longEdge = image.width >= image.height ? 'width' : 'height';
+    const resizedImage = await context.resize({ [longEdge]: MAX_EDGE_PIXELS }).renderAsync();
+    image.release();
+    return resizedImage;
+  } finally {
+    context.release();
+  }
+}
+
+/** Re-encodes every photo, since that is what removes its EXIF data, including the position. */
+async function compressPhoto(uri) {
+  const image = await renderWithinMaxEdge(uri);
+  let savedPhoto;
+  for (const quality of JPEG_QUALITIES) {
+    savedPhoto = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: quality,
+      base64: true,
+    });
+    if (savedPhoto.base64.length * (3 / 4) < MAX_BYTE_COUNT) break;
+  }
+  image.release();
+  return savedPhoto.uri;
+}
+
+async function compressPhotos({ canceled, assets }, limit) {
+  const uris = [];
+  // One at a time: a decoded 48-megapixel photo takes about 200 MB.
+  for (const asset of canceled ? [] : assets.slice(0, limit)) {
+    uris.push(await compressPhoto(asset.uri));
+  }
+  return uris;
+}
+
+export const photoPicker = {
+  /** Opens the system picker, which needs no permission. */
+  async pickPhotos({ limit }) {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true,
+    });
+    return compressPhotos(result, limit);
+  },
+
+  async takePhoto() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) {
+      throw Object.assign(new Error('The camera permission was denied'), {
+        reason: 'cameraDenied',
+      });
+    }
+    return compressPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
+  },
+};

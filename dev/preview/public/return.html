@@ -1,0 +1,5 @@
+<!doctype html>
+<html lang="en">
+  <title>Wendwell</title>
+  <p>Returning to Wendwell…</p>
+</html>

@@ -1,0 +1,63 @@
+import { STACKS, getStackEnvironment } from './dev/stack/stacks.js';
+
+Object.assign(process.env, getStackEnvironment(STACKS.test), {
+  // Keeps Node's fetch, since Expo's needs a native module.
+  EXPO_PUBLIC_USE_RN_FETCH: '1',
+});
+
+const PHONE_TEST_PATTERNS = [
+  '\\.screen\\.test\\.js$',
+  '/test/(acceptance|adapters)/.*\\.test\\.js$',
+];
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '(jest-)?expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@rnmapbox',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@formatjs',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/test'],
+  cacheDirectory: '<rootDir>/.output/jest-cache',
+};
+
+const nodeProject = {
+  ...sharedConfig,
+  displayName: 'node',
+  testRegex: '\\.test\\.js$',
+  testPathIgnorePatterns: PHONE_TEST_PATTERNS,
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }]],
+        plugins: ['babel-plugin-transform-import-meta'],
+      },
+    ],
+  },
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: null,
+    testRegex: PHONE_TEST_PATTERNS,
+    resolver: '<rootDir>/test/support/jest/resolver.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpPhone.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  };
+}
+
+export default {
+  testTimeout: 90_000,
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+};

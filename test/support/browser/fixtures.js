@@ -1,0 +1,46 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { createAppDriver } from './createAppDriver.js';
+
+export { captureScreen } from './captureScreen.js';
+export { t } from './translate.js';
+export { expect };
+
+// Logged by Chromium or by a library's browser build, and never on a phone.
+const THIRD_PARTY_MESSAGES = [
+  /^Failed to load resource/,
+  /GL Driver Message/,
+  /^props\.pointerEvents is deprecated/,
+  /^"shadow\*" style props are deprecated/,
+  /`useNativeDriver` is not supported/,
+];
+
+function recordProblems(page, problems) {
+  page.on('pageerror', (error) => problems.push(error.stack));
+  page.on('console', (message) => {
+    const isProblem = ['error', 'warning'].includes(message.type());
+    const isThirdParty = THIRD_PARTY_MESSAGES.some((pattern) => pattern.test(message.text()));
+    if (isProblem && !isThirdParty) problems.push(message.text());
+  });
+}
+
+export const test = baseTest.extend({
+  /** Fails the test when the app logs an error or a warning. */
+  consoleProblems: async ({}, provide) => {
+    const problems = [];
+    await provide(problems);
+    expect(problems, 'console errors and warnings').toEqual([]);
+  },
+
+  app: async ({ page, consoleProblems }, provide) => {
+    recordProblems(page, consoleProblems);
+    await provide(await createAppDriver(page));
+  },
+
+  /** A second phone, with its own storage and session. */
+  secondApp: async ({ browser, consoleProblems }, provide) => {
+    const page = await browser.newPage();
+    recordProblems(page, consoleProblems);
+    await provide(await createAppDriver(page));
+    await page.close();
+  },
+});

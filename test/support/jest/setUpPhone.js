@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// Replaces the native side of the libraries that the app imports directly.
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders no rows until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureList = () => ({ x: 0, y: 0, width: 390, height: 1600 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureList,
+    measureFirstChildLayout: measureList,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+  };
+});
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
+});
+
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [
+    { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', measurementSystem: 'metric' },
+  ]);
+  const getCalendars = jest.fn(() => [{ timeZone: 'UTC', uses24hourClock: true, firstWeekday: 2 }]);
+  return { getLocales, useLocales: getLocales, getCalendars, useCalendars: getCalendars };
+});
