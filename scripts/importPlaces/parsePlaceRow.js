@@ -34,6 +34,7 @@ const EXPECTED_VALUES = {
   photos: `at most ${PLACE_LIMITS.photoMax} file paths separated by ";"`,
 };
 const MAX_QUOTED_LENGTH = 60;
+const INVISIBLE_CHARACTER_PATTERN = /(?!\s)\p{Control}|[\u200b\ufeff]/gu;
 const EMPTY_CELL_PATTERN = /^(#?n\/a|null|[-–—])$/i;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 /** The labels that the app shows for these categories. */
@@ -47,14 +48,18 @@ const COUNTRIES = COUNTRY_CODES.map((code) => ({
 }));
 
 function cleanCell(cell, column) {
-  const text = cell.replace(/[\u200b\ufeff]/g, '').trim();
+  const text = cell.replace(INVISIBLE_CHARACTER_PATTERN, '').trim();
   if (EMPTY_CELL_PATTERN.test(text)) return '';
   if (column === 'photos') return text;
   return text.normalize('NFC').replace(column === 'description' ? /[^\S\n]+/g : /\s+/g, ' ');
 }
 
 function parseCoordinate(text) {
-  const numberText = text.replace(/^[−–]/, '-').replace(',', '.').replace(/ ?°$/, '');
+  const numberText = text
+    .normalize('NFKC')
+    .replace(/^[−–]/, '-')
+    .replace(',', '.')
+    .replace(/ ?°$/, '');
   return DECIMAL_PATTERN.test(numberText) ? Number(numberText) : null;
 }
 
@@ -88,7 +93,7 @@ function getImportedPlaceId({ name, category, lat, lng }) {
 /** Returns `{ place, errors }`, where each error is `{ column, message }` and any error nulls `place`. */
 export function parsePlaceRow(cellsByColumn) {
   const cells = mapValues(cellsByColumn, cleanCell);
-  const category = cells.category.toLowerCase();
+  const category = normalizeText(cells.category);
   const result = importedPlaceSchema.safeParse({
     ...cells,
     category: CATEGORIES_BY_LABEL.get(category) ?? category,
