@@ -2,7 +2,8 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 
 import { startFakePaymentService } from './fakePaymentService.js';
 
-const { HOST: host, PORT: port } = process.env;
+const host = process.env.HOST;
+const port = Number(process.env.PORT);
 // The emulators keep bookings between runs, so their charges must stay refundable too.
 const outputDirectory = new URL('../../.output/', import.meta.url);
 const stateFile = new URL(`payments-${port}.json`, outputDirectory);

@@ -4,6 +4,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { seedCommunity } from './community/index.js';
 import { seedMembers } from './seedMembers.js';
 import { seedFeaturedPlaces, seedGeneratedPlaces } from './seedPlaces.js';
 
@@ -15,5 +16,6 @@ const [featuredCount, generatedCount] = await Promise.all([
   seedGeneratedPlaces(services.firestore),
 ]);
 await seedMembers(services);
+await seedCommunity(services);
 
 console.log(`Seeded ${featuredCount + generatedCount} places.`);

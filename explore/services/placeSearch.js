@@ -1,6 +1,6 @@
 import { sortByDistance } from '../../functions/domain/geo.js';
 import { normalizeText } from '../../functions/domain/text.js';
-import { createSearchIndex } from './searchIndex.js';
+import { createSearchIndex } from '../../places/services/searchIndex.js';
 
 /** Returns a predicate for the filters, or null when there are none. */
 function createPlaceFilter(category, impactTags) {
