@@ -1,3 +1,4 @@
+import { bookingCallables } from './bookings/callables.js';
 import { deleteDonation, saveDonation } from './donations/donations.js';
 import { editPlace } from './moderation/editPlace.js';
 import { moderatePlace } from './moderation/statusChange.js';
@@ -15,6 +16,7 @@ import { castVote } from './voting/votes.js';
 
 /** Every callable by its deployed name, in the form that runCallable takes. */
 export const CALLABLES = {
+  ...bookingCallables,
   acceptInvite,
   castVote,
   confirmVisit,

@@ -10,6 +10,7 @@ import {
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { runWith } from 'firebase-functions/v1';
+import { settleBookings } from './bookings/maintenance.js';
 import { CALLABLES } from './callables.js';
 import { handleFavouriteWritten } from './favourites/favouriteTrigger.js';
 import { deleteAbandonedPhotos } from './photos/photoCleanup.js';
@@ -61,6 +62,9 @@ function createTriggers(services, secrets) {
     onReportCreated: onDocumentCreated(
       { ...options, retry: true, document: 'reports/{id}' },
       (event) => handleReportCreated(services, event.data.data()),
+    ),
+    settleBookings: onSchedule({ ...options, schedule: 'every 5 minutes' }, () =>
+      settleBookings(services),
     ),
     deleteAbandonedPhotos: onSchedule({ ...options, schedule: 'every day 03:00' }, () =>
       deleteAbandonedPhotos(services),

@@ -1,11 +1,16 @@
+import { createHttpPaymentGateway } from './bookings/httpPaymentGateway.js';
 import { createFunctions } from './createFunctions.js';
 import { createGorushSender } from './notifications/gorushSender.js';
 
 export const {
   acceptInvite,
+  cancelBooking,
   castVote,
+  checkPayment,
   confirmVisit,
+  createBooking,
   createProfile,
+  decideBooking,
   deleteAbandonedPhotos,
   deleteDonation,
   editPlace,
@@ -19,21 +24,26 @@ export const {
   onProfileUpdated,
   onReportCreated,
   previewInvite,
+  recordReferral,
   registerDeviceToken,
   resolveReports,
   saveDonation,
   setBlock,
   setModeratorRole,
+  settleBookings,
   unregisterDeviceToken,
   uploadPhoto,
   web,
   withdrawPlace,
 } = createFunctions({
-  paymentGateway: null,
+  paymentGateway: createHttpPaymentGateway({
+    serviceUrl: process.env.PAYMENT_SERVICE_URL,
+    secretKey: process.env.PAYMENT_SECRET_KEY,
+  }),
   pushSender: createGorushSender({
     relayUrl: process.env.PUSH_RELAY_URL,
     accessToken: process.env.PUSH_RELAY_TOKEN,
     iosBundleId: process.env.IOS_BUNDLE_ID,
   }),
-  secrets: ['PUSH_RELAY_TOKEN'],
+  secrets: ['PAYMENT_SECRET_KEY', 'PUSH_RELAY_TOKEN'],
 });

@@ -1,13 +1,19 @@
 import '../stack/disableKeepAlive.js';
 import './requireEmulators.js';
+import { createHttpPaymentGateway } from '../../functions/bookings/httpPaymentGateway.js';
 import { createFunctions } from '../../functions/createFunctions.js';
+import { PAYMENT_KEYS } from '../payments/testCards.js';
 import { fakePushSender } from './fakePushSender.js';
 
 export const {
   acceptInvite,
+  cancelBooking,
   castVote,
+  checkPayment,
   confirmVisit,
+  createBooking,
   createProfile,
+  decideBooking,
   deleteAbandonedPhotos,
   deleteDonation,
   editPlace,
@@ -21,16 +27,21 @@ export const {
   onProfileUpdated,
   onReportCreated,
   previewInvite,
+  recordReferral,
   registerDeviceToken,
   resolveReports,
   saveDonation,
   setBlock,
   setModeratorRole,
+  settleBookings,
   unregisterDeviceToken,
   uploadPhoto,
   web,
   withdrawPlace,
 } = createFunctions({
-  paymentGateway: null,
+  paymentGateway: createHttpPaymentGateway({
+    serviceUrl: process.env.FAKE_PAYMENT_SERVICE_URL,
+    secretKey: PAYMENT_KEYS.secretKey,
+  }),
   pushSender: fakePushSender,
 });

@@ -1,4 +1,5 @@
 import { difference } from 'es-toolkit';
+import { declinePlaceRequests } from '../bookings/maintenance.js';
 import { fanOutActivity, retractActivity } from '../feed/fanOut.js';
 import { notifyUsers } from '../notifications/notifyUsers.js';
 import { deleteUnreferencedPhotos } from '../photos/photoCleanup.js';
@@ -56,6 +57,7 @@ async function handleStatusChange(context, place, previousStatus) {
     const subjectId = `${place.id}-${place.updatedAt.toMillis()}`;
     await notifySubmitter(context, place, 'placeUnpublished', subjectId);
     await syncPlaceActivities(context, place, retractActivity);
+    await declinePlaceRequests(context, place.id);
   } else if (previousStatus === 'pending') {
     await notifySubmitter(context, place, 'placePublished');
     await syncPlaceActivities(context, place, fanOutActivity);

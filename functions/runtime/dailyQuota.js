@@ -7,10 +7,14 @@ export function formatUtcDay(date) {
   return date.toISOString().slice(0, 10);
 }
 
+export function getQuotaRef(firestore, userId, quotaName, date) {
+  return firestore.doc(`dailyQuotas/${userId}_${quotaName}_${formatUtcDay(date)}`);
+}
+
 /** Counts one use of `quotaName`, and throws once `userId` exceeds `dailyLimit` in a UTC day. */
 export async function consumeDailyQuota({ firestore, userId }, quotaName, dailyLimit) {
   const now = new Date();
-  const quotaRef = firestore.doc(`dailyQuotas/${userId}_${quotaName}_${formatUtcDay(now)}`);
+  const quotaRef = getQuotaRef(firestore, userId, quotaName, now);
   await quotaRef.set(
     { userId, useCount: FieldValue.increment(1), expiresAt: addDays(now, 2) },
     { merge: true },

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { releaseUserBookings } from '../bookings/maintenance.js';
 import { releaseUserPhotos } from '../photos/photoCleanup.js';
 import { releaseUserPlaces } from '../places/placeDeletion.js';
 import { anonymizeUserReports } from '../reports/reportArchive.js';
@@ -55,4 +56,6 @@ export async function handleAccountDeleted(context, { uid: userId }) {
     await updateMatches(references, { [fieldName]: null });
   }
   await releaseUserPhotos(context, userId);
+  // Last, so that an outage of the payment service delays nothing else.
+  await releaseUserBookings(context, userId);
 }

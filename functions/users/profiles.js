@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getSearchPrefixes, profileSchema, USER_LIMITS } from '../domain/user.js';
 import { deleteUnreferencedPhotos } from '../photos/photoCleanup.js';
 import { syncDerivedField } from '../runtime/derivedFields.js';
@@ -39,18 +40,20 @@ function ensureProfile(firestore, userId, displayName) {
   });
 }
 
-export const createProfile = {
-  access: 'user',
-  inputSchema: profileSchema.pick({ displayName: true }),
-  handler: ({ firestore, userId }, { displayName }) =>
-    ensureProfile(firestore, userId, displayName),
-};
-
 export function handleAccountCreated({ firestore }, { uid, displayName }) {
   const providerName = (displayName ?? '').slice(0, USER_LIMITS.displayNameMax).toWellFormed();
   const validName = profileSchema.shape.displayName.catch(DEFAULT_DISPLAY_NAME).parse(providerName);
   return ensureProfile(firestore, uid, validName);
 }
+
+export const createProfile = {
+  access: 'user',
+  inputSchema: z.object({ displayName: profileSchema.shape.displayName.nullable() }),
+  async handler(context, { displayName }) {
+    if (displayName) await ensureProfile(context.firestore, context.userId, displayName);
+    else await handleAccountCreated(context, await context.auth.getUser(context.userId));
+  },
+};
 
 export async function handleProfileUpdated({ firestore }, { id, before, after }) {
   if (before.displayName !== after.displayName) {

@@ -19,6 +19,8 @@ export function createWebApp({ firestore }, settings) {
     response.json(getAndroidAssociation(settings)),
   );
   app.post('/usage', createUsageRoute(firestore));
+  // A link that was cut inside a percent-escape gets the not-found page too.
+  app.use((error, _request, _response, next) => next(error instanceof URIError ? null : error));
   app.use(createNotFoundRoute(settings));
   return app;
 }

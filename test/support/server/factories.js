@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
+import { chunk } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import { getPairId } from '../../../functions/domain/documentId.js';
@@ -9,6 +11,7 @@ import { getDerivedPlaceFields } from '../../../functions/placeIndex/getDerivedP
 import { writePlaceIndex } from '../../../functions/placeIndex/writePlaceIndex.js';
 import { getPublicationFields } from '../../../functions/places/publicationFields.js';
 import { syncReportQueue } from '../../../functions/reports/reportQueue.js';
+import { getQuotaRef } from '../../../functions/runtime/dailyQuota.js';
 import { buildProfile } from '../../../functions/users/profiles.js';
 import { enqueueForReview } from '../../../functions/voting/reviewQueue.js';
 
@@ -143,4 +146,23 @@ export function buildDonation(overrides) {
     note: null,
     ...overrides,
   };
+}
+
+/** Uses up a daily limit, for tomorrow too, in case the test runs across midnight. */
+export async function exhaustQuota(context, user, quotaName, dailyLimit) {
+  for (const date of [new Date(), addHours(new Date(), 1)]) {
+    await getQuotaRef(context.firestore, user.id, quotaName, date).set({ useCount: dailyLimit });
+  }
+}
+
+/** Creates `followerCount` follows of `followee`, from user ids that have no account. */
+export async function createFollowers({ firestore }, followee, followerCount) {
+  for (const followerIds of chunk(Array.from({ length: followerCount }, createId), 500)) {
+    const batch = firestore.batch();
+    for (const followerId of followerIds) {
+      const follow = { followerId, followeeId: followee.id, createdAt: Timestamp.now() };
+      batch.set(firestore.doc(`follows/${getPairId(followerId, followee.id)}`), follow);
+    }
+    await batch.commit();
+  }
 }
