@@ -2,6 +2,7 @@ import { callFunction } from '../../common/firebase/callFunction';
 import { getDocument, updateDocument } from '../../common/firebase/documents';
 import { withTimeout } from '../../common/firebase/withTimeout';
 import { uploadPhoto } from '../../common/photos/photoService';
+import { getAccountDirectory } from '../../common/storage/accountData';
 import { readJson, tryWriteJson } from '../../common/storage/jsonStorage';
 import { sendAsUser } from './sessionService';
 
@@ -50,6 +51,10 @@ export async function loadOwnProfile({ firebaseClient, storage }, user) {
   return profile;
 }
 
+export function getAvatarDirectory(userId) {
+  return `${getAccountDirectory(userId)}/avatar`;
+}
+
 /** `avatar` is a photo as in photoService, or null for none. */
 export async function updateProfile(dependencies, userId, { displayName, bio, avatar }) {
   const avatarUrl = avatar && (await uploadPhoto(dependencies, avatar));
@@ -58,4 +63,5 @@ export async function updateProfile(dependencies, userId, { displayName, bio, av
     bio,
     avatarUrl,
   });
+  await dependencies.files.removeDirectory(getAvatarDirectory(userId));
 }

@@ -4,6 +4,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme/theme';
 import { useTheme } from '../theme/useTheme';
 import ErrorBanner from './ErrorBanner';
+import ListSeparator from './ListSeparator';
 import QueryContent from './QueryContent';
 import StaleDataNotice from './StaleDataNotice';
 
@@ -35,7 +36,7 @@ export default function QueryList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      ItemSeparatorComponent={Separator}
+      ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={
         <>
           {header && <View style={styles.header}>{header}</View>}
@@ -60,14 +61,9 @@ export default function QueryList({
   );
 }
 
-function Separator() {
-  return <View style={styles.separator} />;
-}
-
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { gap: spacing.md, marginBottom: spacing.md },
   notice: { marginBottom: spacing.md },
-  separator: { height: spacing.md },
   footer: { paddingTop: spacing.md },
 });

@@ -30,8 +30,9 @@ function convertSnapshot(snapshot) {
   return { ...convertTimestamps(snapshot.data()), id: snapshot.id };
 }
 
-function buildQuery({ firestore }, collectionPath, constraints) {
-  return query(collection(firestore, collectionPath), ...constraints);
+/** `source` is a collection path, or a Query such as a collection group. */
+function buildQuery({ firestore }, source, constraints) {
+  return query(typeof source === 'string' ? collection(firestore, source) : source, ...constraints);
 }
 
 /** Resolves to `{ id, ...fields }`, or to null when the document at `path` does not exist. */
@@ -40,17 +41,15 @@ export async function getDocument({ firestore }, path, { timeoutMs } = {}) {
   return snapshot.exists() ? convertSnapshot(snapshot) : null;
 }
 
-export async function getDocuments(firebaseClient, collectionPath, constraints = []) {
-  const { docs } = await withTimeout(
-    getDocs(buildQuery(firebaseClient, collectionPath, constraints)),
-  );
+export async function getDocuments(firebaseClient, source, constraints = []) {
+  const { docs } = await withTimeout(getDocs(buildQuery(firebaseClient, source, constraints)));
   return docs.map(convertSnapshot);
 }
 
 /** Resolves to `{ items, nextCursor }`. `nextCursor` is null on the last page. */
 export async function getDocumentPage(
   firebaseClient,
-  collectionPath,
+  source,
   constraints,
   { cursor = null, pageSize = DEFAULT_PAGE_SIZE } = {},
 ) {
@@ -59,19 +58,15 @@ export async function getDocumentPage(
     ...(cursor ? [startAfter(cursor)] : []),
     limit(pageSize),
   ];
-  const { docs } = await withTimeout(
-    getDocs(buildQuery(firebaseClient, collectionPath, pageConstraints)),
-  );
+  const { docs } = await withTimeout(getDocs(buildQuery(firebaseClient, source, pageConstraints)));
   return {
     items: docs.map(convertSnapshot),
     nextCursor: docs.length === pageSize ? docs.at(-1) : null,
   };
 }
 
-export async function countDocuments(firebaseClient, collectionPath, constraints = []) {
-  const snapshot = await withTimeout(
-    getCount(buildQuery(firebaseClient, collectionPath, constraints)),
-  );
+export async function countDocuments(firebaseClient, source, constraints = []) {
+  const snapshot = await withTimeout(getCount(buildQuery(firebaseClient, source, constraints)));
   return snapshot.data().count;
 }
 

@@ -1,4 +1,4 @@
-import { getAccountKey, listKeys, removeKeys } from './jsonStorage';
+import { getAccountKey, listKeys, removeKeys } from './jsonStorage.js';
 
 /** Returns the relative directory of the files that belong to the account `userId`. */
 export function getAccountDirectory(userId) {

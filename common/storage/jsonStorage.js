@@ -1,3 +1,5 @@
+import { createReasonError } from '../firebase/errors.js';
+
 const CACHE_PREFIX = 'cache:';
 
 /** Returns the key of data that the server can supply again. It is evicted when storage is full. */
@@ -5,9 +7,9 @@ export function getCacheKey(name) {
   return `${CACHE_PREFIX}${name}`;
 }
 
-/** Returns the key of data that belongs to the account `userId`. */
+/** Returns the key of data that belongs to the account `userId`, or to the guest without one. */
 export function getAccountKey(userId, name) {
-  return `account:${userId}:${name}`;
+  return `account:${userId ?? 'guest'}:${name}`;
 }
 
 /** Resolves to the value at `key`, or to null when it is missing, unreadable or corrupt. */
@@ -24,6 +26,13 @@ export async function listKeys(storage, prefix) {
   return keys.filter((key) => key.startsWith(prefix));
 }
 
+/** Resolves to the readable values whose keys start with `prefix`. */
+export async function readJsonByPrefix(storage, prefix) {
+  const keys = await listKeys(storage, prefix).catch(() => []);
+  const values = await Promise.all(keys.map((key) => readJson(storage, key)));
+  return values.filter(Boolean);
+}
+
 export async function removeKeys(storage, keys) {
   if (keys.length > 0) await storage.multiRemove(keys);
 }
@@ -35,7 +44,9 @@ export async function writeJson(storage, key, value) {
     await storage.setItem(key, text);
   } catch {
     await removeKeys(storage, await listKeys(storage, CACHE_PREFIX));
-    await storage.setItem(key, text);
+    await storage.setItem(key, text).catch((error) => {
+      throw createReasonError('storageFull', `Cannot write key ${key}: ${error.message}`);
+    });
   }
 }
 

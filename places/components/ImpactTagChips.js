@@ -4,10 +4,11 @@ import Chip from '../../common/components/Chip';
 import { toggleItem } from '../../common/services/toggleItem';
 
 /** One selectable chip for each impact tag. The parent lays them out. */
-export default function ImpactTagChips({ selectedTags, onChange }) {
+export default function ImpactTagChips({ selectedTags, isSelectedFirst, onChange }) {
   const { t } = useTranslation();
+  const tags = isSelectedFirst ? [...new Set([...selectedTags, ...IMPACT_TAGS])] : IMPACT_TAGS;
 
-  return IMPACT_TAGS.map((tag) => {
+  return tags.map((tag) => {
     const isSelected = selectedTags.includes(tag);
     return (
       <Chip

@@ -1,3 +1,4 @@
+import { getPairId } from '@wendwell/functions/domain/documentId';
 import { serverTimestamp, where } from 'firebase/firestore/lite';
 import { deleteDocument, getDocuments, setDocument } from '../../common/firebase/documents.js';
 
@@ -12,7 +13,7 @@ export async function getFavouritePlaceIds(firebaseClient, userId) {
 }
 
 export function writeFavourite(firebaseClient, { userId, placeId, isFavourite }) {
-  const path = `favourites/${userId}_${placeId}`;
+  const path = `favourites/${getPairId(userId, placeId)}`;
   return isFavourite
     ? setDocument(firebaseClient, path, { userId, placeId, createdAt: serverTimestamp() })
     : deleteDocument(firebaseClient, path);

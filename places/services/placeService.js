@@ -1,3 +1,4 @@
+import { documentIdSchema } from '@wendwell/functions/domain/documentId';
 import {
   filterWithinRadius,
   getDistanceKm,
@@ -10,7 +11,6 @@ import { getErrorCode } from '../../common/firebase/errors.js';
 import { runConcurrently } from '../../common/services/concurrency.js';
 import { cachePlace, findStalePlaceIds, readStoredPlace, removeStoredPlace } from './placeCache.js';
 
-const PLACE_ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
 const RANGE_PAGE_SIZE = 50;
 const PREFETCH_PLACE_COUNT = 5;
 const PREFETCH_MAX_RADIUS_KM = 50;
@@ -24,7 +24,7 @@ export const placeKeys = {
 
 /** Resolves to null when the place does not exist or the user may not read it. */
 async function getPlace(firebaseClient, placeId) {
-  if (!PLACE_ID_PATTERN.test(placeId)) return null;
+  if (!documentIdSchema.safeParse(placeId).success) return null;
   try {
     return await getDocument(firebaseClient, `places/${placeId}`);
   } catch (error) {

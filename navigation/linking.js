@@ -1,0 +1,9 @@
+export function createLinking({ webBaseUrl }) {
+  return {
+    prefixes: ['wendwell://', webBaseUrl],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: { Explore: 'explore' } }, PlaceDetail: 'places/:placeId' },
+    },
+  };
+}
