@@ -1,0 +1,44 @@
+import { formatPrice } from '@wendwell/functions/domain/money';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../common/components/AppText';
+import { formatPeriod } from '../../common/donations/donationService';
+import { createThemedStyles } from '../../common/theme/createThemedStyles';
+import { radii, spacing } from '../../common/theme/theme';
+
+const MAX_BAR_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 3;
+
+/** One bar for each of `quarters`, `[{ period, amount }]`, all in `currency`. */
+export default function DonationChart({ quarters, currency }) {
+  const { i18n } = useTranslation();
+  const styles = useStyles();
+  const maxAmount = Math.max(...quarters.map(({ amount }) => amount));
+
+  return (
+    <View style={styles.chart}>
+      {quarters.map(({ period, amount }, index) => {
+        const height = Math.max(MIN_BAR_HEIGHT, (amount / maxAmount) * MAX_BAR_HEIGHT);
+        const isEarlier = index < quarters.length - 1;
+        return (
+          <View key={period} accessible style={styles.column}>
+            <AppText variant="tag" color={isEarlier ? 'textSecondary' : 'text'} align="center">
+              {formatPrice(Math.round(amount), currency, i18n.language)}
+            </AppText>
+            <View style={[styles.bar, { height }, isEarlier && styles.earlierBar]} />
+            <AppText variant="tag" color="textSecondary" align="center">
+              {formatPeriod(period)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  column: { flex: 1, gap: spacing.xs },
+  bar: { marginHorizontal: spacing.xs, borderRadius: radii.tag, backgroundColor: colors.accent },
+  earlierBar: { opacity: 0.45 },
+}));
