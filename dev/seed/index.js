@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { seedCommunity } from './community/index.js';
+import { seedBookings } from './seedBookings.js';
 import { seedMembers } from './seedMembers.js';
 import { seedFeaturedPlaces, seedGeneratedPlaces } from './seedPlaces.js';
 
@@ -17,5 +18,6 @@ const [featuredCount, generatedCount] = await Promise.all([
 ]);
 await seedMembers(services);
 await seedCommunity(services);
+await seedBookings(services, process.env.FAKE_PAYMENT_SERVICE_URL);
 
 console.log(`Seeded ${featuredCount + generatedCount} places.`);

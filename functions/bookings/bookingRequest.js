@@ -15,10 +15,15 @@ export const bookingRequestSchema = z.object({
   note: createOptionalTextSchema(BOOKING_LIMITS.noteMax, 'bookingNoteTooLong'),
 });
 
+/** A build without a payment service falls back to the partner link of an `in_app` place. */
+function offersBookingMode(place, bookingMode) {
+  return bookingMode === 'in_app' ? place.bookingMode === 'in_app' : Boolean(place.partnerUrl);
+}
+
 /** Returns the place's fields, and throws unless `request` can be booked there in `bookingMode`. */
 export async function readBookablePlace({ firestore }, transaction, request, bookingMode) {
   const place = (await transaction.get(firestore.doc(`places/${request.placeId}`))).data();
-  if (place?.status !== 'published' || place.bookingMode !== bookingMode) {
+  if (place?.status !== 'published' || !offersBookingMode(place, bookingMode)) {
     const message = `Place ${request.placeId} is not published with bookingMode=${bookingMode}.`;
     throw createRefusal('failed-precondition', 'placeNotBookable', message);
   }

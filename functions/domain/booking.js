@@ -23,7 +23,7 @@ export function isStay({ category }) {
 }
 
 /** Returns the first and last bookable start dates, and the time of day at the place. */
-export function getBookingWindow(place, currentTime) {
+export function getBookingWindow(place, currentTime = Date.now()) {
   const { date, time } = getLocalDateTime(currentTime, place.timeZone);
   return {
     firstDate: date,

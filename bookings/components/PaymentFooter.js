@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import Banner from '../../common/components/Banner';
+import Button from '../../common/components/Button';
+import ErrorBanner from '../../common/components/ErrorBanner';
+import { useIsOnline } from '../../common/connectivity/useIsOnline';
+import { OFFLINE_ERROR } from '../../common/firebase/errors';
+import { getErrorMessage } from '../../common/translations/getErrorMessage';
+import { formatAmount } from '../services/bookingFormatters';
+import PendingPaymentBanner from './PendingPaymentBanner';
+
+/** The Pay button, under the state of `payment` from usePayment. */
+export default function PaymentFooter({ payment: { status, error }, quote, onPay }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const canPay = status === 'idle' || status === 'notCharged';
+
+  return (
+    <>
+      {!isOnline && <ErrorBanner error={OFFLINE_ERROR} />}
+      {status === 'notCharged' && (
+        <Banner
+          icon="alert-circle"
+          tone="danger"
+          title={t('payment.notCharged')}
+          message={error && getErrorMessage(error)}
+        />
+      )}
+      <PendingPaymentBanner />
+      <Button
+        label={
+          canPay
+            ? t('payment.pay', { amount: formatAmount(quote.amount, quote.currency) })
+            : t('payment.inProgress')
+        }
+        icon="lock-closed"
+        isLoading={!canPay}
+        disabled={!isOnline}
+        onPress={onPay}
+      />
+    </>
+  );
+}
