@@ -56,6 +56,10 @@ function getPartySizeError(partySize) {
   return isValid ? null : 'partySizeInvalid';
 }
 
+function getNoteError(note) {
+  return Array.from(note.trim()).length > BOOKING_LIMITS.noteMax ? 'bookingNoteTooLong' : null;
+}
+
 /**
  * Returns `{ fieldName: errorCode }`, empty when `request` is valid at `currentTime` (a Date or epoch
  * milliseconds). `place` supplies the `category` and the `timeZone` in which "past" is judged.
@@ -67,7 +71,7 @@ export function validateBookingRequest(request, place, currentTime = Date.now())
     endDate: isStay(place) ? getEndDateError(request) : null,
     time: isStay(place) ? null : getTimeError(request, bookingWindow),
     partySize: getPartySizeError(request.partySize),
-    note: request.note?.trim().length > BOOKING_LIMITS.noteMax ? 'bookingNoteTooLong' : null,
+    note: getNoteError(request.note ?? ''),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, errorCode]) => errorCode !== null));
 }

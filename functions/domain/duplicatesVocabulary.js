@@ -15,7 +15,7 @@ export const STOP_WORDS = new Set(
 /** Words that say nothing about which place is meant. */
 export const FILLER_WORDS = new Set(
   splitWords(
-    'house casa maison state historic historical world heritage site unesco ltd inc gmbh sarl ev',
+    'st saint house casa maison state historic historical world heritage site unesco ltd inc gmbh sarl ev',
   ),
 );
 
