@@ -45,6 +45,7 @@ const importZones = [
       'scripts',
       'App.js',
       'index.js',
+      'registerApp.js',
     ],
     from: ['dev', 'test'],
     message: 'A release works with dev/ and test/ deleted.',
@@ -64,7 +65,7 @@ const oversizedImports = [
 ];
 
 export default defineConfig([
-  globalIgnores(['.output', '**/.expo', '**/dist', '{,dev/}android', '{,dev/}ios']),
+  globalIgnores(['.output', '**/.expo', '**/dist', 'android', 'ios']),
   expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest' },

@@ -18,7 +18,6 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   '@rnmapbox',
   '@gorhom',
-  '@shopify/flash-list',
   '@formatjs',
 ];
 
@@ -59,5 +58,7 @@ function createPhoneProject(platform) {
 
 export default {
   testTimeout: 90_000,
+  // React Query's cache timers would keep the process alive for five minutes.
+  forceExit: true,
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
 import { browser } from './browser';
 import { createGoogleSignIn } from './createGoogleSignIn';
 import { files } from './files';
@@ -9,6 +10,12 @@ import { network } from './network';
 import Pager from './Pager';
 import { photoPicker } from './photoPicker';
 import { share } from './share';
+import { createShortcuts } from './shortcuts/createShortcuts';
+import { createWidgets } from './widgets/createWidgets';
+
+export function createAuthPersistence() {
+  return getReactNativePersistence(AsyncStorage);
+}
 
 /** Returns the phone's implementation of every dependency that does not need Firebase. */
 export function createDeviceAdapters({ mapboxAccessToken, googleWebClientId, googleIosClientId }) {
@@ -23,6 +30,8 @@ export function createDeviceAdapters({ mapboxAccessToken, googleWebClientId, goo
     files,
     share,
     browser,
+    widgets: createWidgets(),
+    shortcuts: createShortcuts(),
     googleSignIn: createGoogleSignIn({
       webClientId: googleWebClientId,
       iosClientId: googleIosClientId,

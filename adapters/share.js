@@ -5,7 +5,8 @@ import { Platform, Share } from 'react-native';
 export const share = {
   async shareLink({ message, url }) {
     // Android ignores the url field.
-    await Share.share(Platform.OS === 'ios' ? { message, url } : { message: `${message}\n${url}` });
+    const androidContent = { message: [message, url].filter(Boolean).join('\n') };
+    await Share.share(Platform.OS === 'ios' ? { message, url } : androidContent);
   },
 
   async shareFile({ fileName, mimeType, text }) {

@@ -2,6 +2,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createFirebaseClient } from '../common/firebase/createFirebaseClient.js';
+import { PAYMENT_KEYS } from './payments/testCards.js';
 import { FUNCTIONS_REGION, getFunctionUrl, getServerUrl } from './stack/stacks.js';
 
 /** Returns the app's config and firebaseClient dependencies for the emulators of stack. */
@@ -19,7 +20,7 @@ export function connectToStack(stack, { authPersistence, appName }) {
   const config = {
     webBaseUrl: getFunctionUrl(stack, 'web'),
     paymentServiceUrl: getServerUrl(stack, 'payments'),
-    paymentPublicKey: 'pk_dev',
+    paymentPublicKey: PAYMENT_KEYS.publicKey,
   };
   return { config, firebaseClient };
 }

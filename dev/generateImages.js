@@ -15,9 +15,9 @@ const ICON_BACKGROUND = `
   </linearGradient>
   <rect width="100" height="100" fill="url(#background)"/>`;
 
-function writeImage(fileName, pixelSize, content, { isOpaque = false } = {}) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}"
-    viewBox="0 0 100 100">${content}</svg>`;
+function writeImage(fileName, pixelSize, content, { isOpaque = false, height = 100 } = {}) {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" 
+    height="${(pixelSize * height) / 100}" viewBox="0 0 100 ${height}">${content}</svg>`;
   const image = sharp(Buffer.from(svg));
   return (isOpaque ? image.removeAlpha() : image).toFile(
     path.join(ROOT_DIRECTORY, 'assets', fileName),
@@ -41,7 +41,42 @@ function drawPin(category) {
     </svg>`;
 }
 
+function drawWidgetPreview({ height, category, pinBox, lineBoxes }) {
+  const lineColors = [colors.accent, colors.text, colors.textSecondary];
+  const [pinX, pinY, pinSize] = pinBox;
+  const lines = lineBoxes.map(
+    ([x, y, width, lineHeight], index) =>
+      `<rect x="${x}" y="${y}" width="${width}" height="${lineHeight}" rx="${lineHeight / 2}" fill="${lineColors[index]}"/>`,
+  );
+  return `<rect width="100" height="${height}" rx="${height / 7 + 2}" fill="${colors.surface}"/>
+    <g transform="translate(${pinX} ${pinY}) scale(${pinSize / 100})">${drawPin(category)}</g>
+    ${lines.join('')}`;
+}
+
+const nearestWidgetPreview = drawWidgetPreview({
+  height: 100,
+  category: 'restaurant',
+  pinBox: [8, 8, 30],
+  lineBoxes: [
+    [11, 58, 38, 5],
+    [11, 69, 74, 8],
+    [11, 83, 52, 5],
+  ],
+});
+const newestWidgetPreview = drawWidgetPreview({
+  height: 30,
+  category: 'accommodation',
+  pinBox: [4, 5, 20],
+  lineBoxes: [
+    [28, 7, 24, 2.5],
+    [28, 13, 58, 4],
+    [28, 20.5, 40, 2.5],
+  ],
+});
+
 await Promise.all([
+  writeImage('widget-nearest.png', 360, nearestWidgetPreview),
+  writeImage('widget-newest.png', 720, newestWidgetPreview, { height: 30 }),
   // The App Store rejects an icon with an alpha channel.
   writeImage('icon.png', 1024, ICON_BACKGROUND + drawMark(colors.accent, 0.76), { isOpaque: true }),
   writeImage('adaptive-icon.png', 1024, drawMark(colors.accent, 0.5)),

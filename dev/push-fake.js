@@ -64,6 +64,7 @@ export function createPushFake({ stack, firebaseClient, storage }) {
 
     createChannels: async () => {},
     getPermission: async () => (await storage.getItem(PERMISSION_KEY)) ?? 'undetermined',
+    openSettings: () => storage.setItem(PERMISSION_KEY, 'granted'),
 
     async requestPermission() {
       const permission = (await storage.getItem(PERMISSION_KEY)) ?? 'granted';

@@ -1,5 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDependencies } from '../common/dependencies';
 import { useTheme } from '../common/theme/useTheme';
 import BackgroundWork from './BackgroundWork';
@@ -26,11 +26,17 @@ export default function AppNavigation({ onReady }) {
   const theme = useTheme();
   const linking = useMemo(() => createLinking(config), [config]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme} onReady={onReady}>
+    <NavigationContainer linking={linking} theme={navigationTheme} onReady={handleReady}>
       <RootStack />
-      <BackgroundWork />
+      {isReady && <BackgroundWork />}
     </NavigationContainer>
   );
 }

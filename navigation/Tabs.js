@@ -6,6 +6,7 @@ import { typography } from '../common/theme/theme';
 import { useTheme } from '../common/theme/useTheme';
 import ExploreScreen from '../explore/screens/ExploreScreen';
 import ProfileScreen from '../profile/screens/ProfileScreen';
+import { useUnreadBadge } from '../social/hooks/useNotifications';
 import SocialScreen from '../social/screens/SocialScreen';
 
 const Tab = createBottomTabNavigator();
@@ -25,6 +26,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadBadge = useUnreadBadge();
 
   return (
     <Tab.Navigator
@@ -32,6 +34,12 @@ export default function Tabs() {
         headerShown: false,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarBadgeStyle: {
+          backgroundColor: colors.accent,
+          color: colors.onAccent,
+          fontFamily: typography.tag.fontFamily,
+          fontSize: typography.tag.fontSize,
+        },
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.tag,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -45,7 +53,7 @@ export default function Tabs() {
       <Tab.Screen
         name="Social"
         component={SocialScreen}
-        options={getTabOptions(t('tabs.social'), 'people')}
+        options={{ ...getTabOptions(t('tabs.social'), 'people'), tabBarBadge: unreadBadge }}
       />
       <Tab.Screen
         name="Profile"

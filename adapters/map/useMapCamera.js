@@ -53,7 +53,7 @@ export function useMapCamera({ canvasRef, initialCanvasCamera, padding, onCamera
     const currentPadding = propsRef.current.padding;
     const camera = target.camera ?? getCameraForBounds(target.bounds, state.size, currentPadding);
     const canvasCamera = toCanvasCamera(
-      { center: camera.center, zoom: camera.zoom ?? state.canvasCamera.zoom },
+      { zoom: state.canvasCamera.zoom, ...camera },
       currentPadding,
     );
     state.isUserGesture = false;

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 import { toPermission } from '../permissions';
 import { createTokenRegistry } from './createTokenRegistry';
 
@@ -41,6 +42,7 @@ export function createPushGateway({ firebaseClient, storage }) {
     createChannels,
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    openSettings: () => Linking.openSettings(),
 
     async register(userId, { language = 'en' } = {}) {
       const { data: token, type: platform } = await Notifications.getDevicePushTokenAsync();

@@ -37,6 +37,8 @@ const dependencies = {
   share,
   browser,
   googleSignIn,
+  widgets: { update: async () => {} },
+  shortcuts: { subscribe: () => () => {}, setTownNames() {} },
   pushGateway: createPushFake({ stack: previewStack, firebaseClient, storage: AsyncStorage }),
 };
 

@@ -1,1 +1,3 @@
-export const widgetRoutes = [];
+import WidgetsAndShortcutsScreen from '../../widgets/screens/WidgetsAndShortcutsScreen';
+
+export const widgetRoutes = [{ name: 'WidgetsAndShortcuts', component: WidgetsAndShortcutsScreen }];

@@ -4,10 +4,10 @@ export const share = {
   async shareLink({ message, url }) {
     const choice = await showSystemDialog({
       title: 'Share sheet',
-      lines: [message, url],
-      buttonLabels: ['Close', 'Copy link'],
+      lines: [message, url].filter(Boolean),
+      buttonLabels: ['Close', 'Copy'],
     });
-    if (choice === 'Copy link') await navigator.clipboard.writeText(url);
+    if (choice === 'Copy') await navigator.clipboard.writeText(url ?? message);
   },
 
   async shareFile({ fileName, mimeType, text }) {

@@ -36,6 +36,11 @@ body {
   outline: none;
 }
 
+/* A phone's Switch has one thumbColor for both states. */
+#root div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
 /* react-native-safe-area-context measures an element whose padding is env(safe-area-inset-*). */
 body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
@@ -78,6 +83,7 @@ body > div[style*='safe-area-inset'] {
   border-radius: 16px;
   background: light-dark(#fff, #2b2e38);
   overflow-wrap: anywhere;
+  white-space: pre-line;
 }
 
 .system-dialog::backdrop {

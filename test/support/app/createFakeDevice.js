@@ -75,6 +75,8 @@ export function createFakeDevice({
       openAuthSession: createAsyncMock(),
       openExternal: createAsyncMock(),
     },
+    widgets: { update: createAsyncMock() },
+    shortcuts: { subscribe: jest.fn(() => () => {}), setTownNames: jest.fn() },
     googleSignIn: { isAvailable: true, getIdToken: createAsyncMock(null) },
   };
 }

@@ -14,33 +14,27 @@ const THIRD_PARTY_MESSAGES = [
   /`useNativeDriver` is not supported/,
 ];
 
-function recordProblems(page, problems) {
+/** Provides the driver of page, and fails the test when the app logs an error or a warning. */
+async function provideApp(page, provide) {
+  const problems = [];
   page.on('pageerror', (error) => problems.push(error.stack));
   page.on('console', (message) => {
     const isProblem = ['error', 'warning'].includes(message.type());
     const isThirdParty = THIRD_PARTY_MESSAGES.some((pattern) => pattern.test(message.text()));
     if (isProblem && !isThirdParty) problems.push(message.text());
   });
+
+  await provide(await createAppDriver(page));
+
+  expect(problems, 'console errors and warnings').toEqual([]);
 }
 
 export const test = baseTest.extend({
-  /** Fails the test when the app logs an error or a warning. */
-  consoleProblems: async ({}, provide) => {
-    const problems = [];
-    await provide(problems);
-    expect(problems, 'console errors and warnings').toEqual([]);
-  },
-
-  app: async ({ page, consoleProblems }, provide) => {
-    recordProblems(page, consoleProblems);
-    await provide(await createAppDriver(page));
-  },
+  app: ({ page }, provide) => provideApp(page, provide),
 
   /** A second phone, with its own storage and session. */
-  secondApp: async ({ browser, consoleProblems }, provide) => {
+  secondApp: async ({ browser }, provide) => {
     const page = await browser.newPage();
-    recordProblems(page, consoleProblems);
-    await provide(await createAppDriver(page));
-    await page.close();
+    await provideApp(page, provide).finally(() => page.close());
   },
 });

@@ -7,7 +7,6 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetScrollableCreator: () => jest.requireActual('react-native').ScrollView,
 }));
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,17 +17,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-
-// FlashList renders no rows until it has measured itself.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureList = () => ({ x: 0, y: 0, width: 390, height: 1600 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureList,
-    measureFirstChildLayout: measureList,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-  };
-});
 
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
