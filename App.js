@@ -27,6 +27,7 @@ export default function App({ dependencies }) {
 
   return (
     <GestureHandlerRootView>
+      <StatusBar style="auto" />
       <SafeAreaProvider>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>

@@ -27,14 +27,16 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
       handleStyle={styles.handle}
       handleIndicatorStyle={styles.handleIndicator}
     >
-      <SheetHeader
-        title={list.title}
-        subtitle={list.subtitle}
-        isExpanded={sheet.isExpanded}
-        onToggle={sheet.toggleExpanded}
-      >
-        {headerAction}
-      </SheetHeader>
+      {hasPlaces && (
+        <SheetHeader
+          title={list.title}
+          subtitle={list.subtitle}
+          isExpanded={sheet.isExpanded}
+          onToggle={sheet.toggleExpanded}
+        >
+          {headerAction}
+        </SheetHeader>
+      )}
       <BottomSheetFlatList
         // A different first place means a different list, which starts at the top.
         key={list.places[0]?.id}
@@ -44,7 +46,7 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
         windowSize={5}
         refreshing={refresh.isPending}
         onRefresh={refresh.mutate}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !hasPlaces && styles.emptyContent]}
         ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={hasPlaces ? banner : null}
         ListEmptyComponent={emptyState}
@@ -63,4 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   handleIndicator: { width: 40, height: 5, backgroundColor: colors.borderStrong },
   content: { paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: spacing.lg },
+  emptyContent: { gap: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -10,6 +10,7 @@ import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
 import ModalSheet from '../../common/components/ModalSheet';
 import { useIsOnline } from '../../common/connectivity/useIsOnline';
+import { useDependencies } from '../../common/dependencies';
 import { OFFLINE_ERROR } from '../../common/firebase/errors';
 import { useRecordUsage } from '../../common/hooks/useRecordUsage';
 import { useTheme } from '../../common/theme/useTheme';
@@ -49,11 +50,12 @@ export default function SaveAreaSheet({ area, onClose }) {
 function AreaOffer({ areaId, area, plan, onClose }) {
   const { t } = useTranslation();
   const { colorScheme } = useTheme();
+  const { map } = useDependencies();
   const ownerId = useUserId();
   const isOnline = useIsOnline();
   const recordUsage = useRecordUsage();
   const addArea = useOfflineAreas((state) => state.addArea);
-  const { places, isWithinLimits, estimatedByteCount } = plan;
+  const { places, isWithinLimits, placeByteCount, mapByteCount } = plan;
 
   if (!isWithinLimits || places.length === 0) {
     return (
@@ -81,13 +83,17 @@ function AreaOffer({ areaId, area, plan, onClose }) {
       <AppText color="textSecondary">{t('offlineAreas.intro')}</AppText>
       <ListGroup>
         <ListRow
-          icon="map"
-          title={name}
-          subtitle={joinDetails([
-            t('places.count', { count: places.length }),
-            t('offlineAreas.estimate', { size: formatByteCount(estimatedByteCount) }),
-          ])}
+          icon="location"
+          title={joinDetails([name, t('places.count', { count: places.length })])}
+          subtitle={t('offlineAreas.estimate', { size: formatByteCount(placeByteCount) })}
         />
+        {map.isAvailable && (
+          <ListRow
+            icon="map"
+            title={t('offlineAreas.streetMap')}
+            subtitle={t('offlineAreas.estimate', { size: formatByteCount(mapByteCount) })}
+          />
+        )}
       </ListGroup>
       {!isOnline && <ErrorBanner error={OFFLINE_ERROR} />}
       <Button

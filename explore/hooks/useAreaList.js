@@ -5,7 +5,6 @@ import { getAreaTown, listAreaPlaces } from '../services/exploreArea';
 
 function getAreaTitle(t, places, area) {
   const count = places.length;
-  if (count === 0) return t('explore.thisArea');
   if (!area.bounds) return t('explore.placesWorldwide', { count });
   const town = getAreaTown(places, area);
   return town ? t('explore.placesNear', { count, town }) : t('explore.placesInArea', { count });

@@ -29,7 +29,8 @@ export function useExploreArea(mapRef, { initialViewport, onAreaChosen }) {
 
   function handleCameraIdle({ isUserGesture, ...viewport }) {
     saveLastViewport(dependencies.storage, viewport);
-    if (isUserGesture) {
+    // The momentum that follows a drag is not reported as a gesture.
+    if (isUserGesture || movedArea) {
       setMovedArea(getViewportArea(viewport));
       setIsAreaChosen(true);
     } else {

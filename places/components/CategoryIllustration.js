@@ -125,7 +125,7 @@ function CategoryIllustration({ category, seed }) {
     >
       <Rect width={160} height={120} fill={skyColor} />
       <G transform={hash % 5 < 2 ? 'translate(160 0) scale(-1 1)' : undefined}>
-        <Circle cx={118} cy={22 + (hash % 7) * 2} r={8} fill={GLOW_COLOR} opacity={0.9} />
+        <Circle cx={118} cy={40 + (hash % 7)} r={8} fill={GLOW_COLOR} opacity={0.9} />
         <Path d={HORIZON_PATHS[hash % 3]} fill={horizonColor} />
         <Path d="M0 98C40 88 120 88 160 98V120H0Z" fill={groundColor} />
         <Path d={TREES_PATH} fill={groundColor} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../common/components/AppText';
 import Icon from '../../common/components/Icon';
 import ListGroup from '../../common/components/ListGroup';
@@ -27,9 +27,13 @@ export default function ImpactTagList({ impactTags }) {
         style={styles.tags}
       >
         {impactTags.map((tag, index) => (
-          <Tag key={tag} icon={IMPACT_TAG_ICONS[tag]} label={labels[index]} />
+          <View key={tag} style={styles.tag}>
+            <Tag icon={IMPACT_TAG_ICONS[tag]} label={labels[index]} />
+            {tag === impactTags.at(-1) && (
+              <Icon name="information-circle-outline" size={18} color="textSecondary" />
+            )}
+          </View>
         ))}
-        <Icon name="information-circle-outline" size={18} color="textSecondary" />
       </Touchable>
       {isExplaining && (
         <ModalSheet title={t('places.tagsTitle')} onClose={() => setIsExplaining(false)}>
@@ -52,4 +56,5 @@ export default function ImpactTagList({ impactTags }) {
 
 const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  tag: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -3,7 +3,7 @@ import { useDependencies } from '../../common/dependencies';
 import { readJson, tryWriteJson } from '../../common/storage/jsonStorage';
 
 const LAST_VIEWPORT_KEY = 'lastViewport';
-const WORLD_VIEWPORT = { center: { lat: 24, lng: 14 }, zoom: 0.9, bounds: null };
+const WORLD_VIEWPORT = { center: { lat: 38, lng: -10 }, zoom: 0.9, bounds: null };
 
 export function saveLastViewport(storage, viewport) {
   return tryWriteJson(storage, LAST_VIEWPORT_KEY, viewport);

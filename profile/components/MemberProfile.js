@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsModerator } from '../../auth/hooks/useOwnProfile';
 import { userKeys } from '../../auth/services/profileService';
+import NextBookingCard from '../../bookings/components/NextBookingCard';
 import ListGroup from '../../common/components/ListGroup';
 import Screen from '../../common/components/Screen';
 import { useRefetchOnFocus } from '../../common/hooks/useRefetchOnFocus';
@@ -23,6 +24,7 @@ export default function MemberProfile() {
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <ProfileHeader />
+      <NextBookingCard />
       {isModerator && (
         <ListGroup>
           <RouteRow
@@ -46,7 +48,7 @@ export default function MemberProfile() {
           title={t('submissions.title')}
           accessory={<SubmissionsBadge />}
         />
-        <RouteRow routeName="MyBookings" icon="calendar" title={t('profile.bookings')} />
+        <RouteRow routeName="MyBookings" icon="calendar" title={t('bookings.myBookings')} />
       </ListGroup>
       <GuideRows />
       <ListGroup>

@@ -5,16 +5,19 @@ import { useTranslation } from 'react-i18next';
 import PasswordField from '../../auth/components/PasswordField';
 import { useSession } from '../../auth/hooks/useSession';
 import { passwordSchema } from '../../auth/services/authSchemas';
+import { useUpcomingBookings } from '../../bookings/hooks/useBookings';
 import AppText from '../../common/components/AppText';
 import ArticleSection from '../../common/components/ArticleSection';
+import Banner from '../../common/components/Banner';
 import Button from '../../common/components/Button';
 import ConfirmSheet from '../../common/components/ConfirmSheet';
 import Screen from '../../common/components/Screen';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
-export default function DeleteAccountScreen() {
+export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
   const hasPassword = useSession((session) => session.user?.hasPassword);
+  const confirmedBookings = useUpcomingBookings().filter(({ status }) => status === 'confirmed');
   const deletion = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, handleSubmit, getValues, setError } = useForm({
@@ -40,6 +43,16 @@ export default function DeleteAccountScreen() {
       title={t('deleteAccount.title')}
       footer={<Button label={t('deleteAccount.submit')} variant="danger" onPress={handleDelete} />}
     >
+      {confirmedBookings.length > 0 && (
+        <Banner
+          icon="calendar"
+          tone="warning"
+          title={t('deleteAccount.bookingsTitle', { count: confirmedBookings.length })}
+          message={t('deleteAccount.bookingsMessage')}
+          actionLabel={t('deleteAccount.viewBookings')}
+          onAction={() => navigation.navigate('MyBookings')}
+        />
+      )}
       <ArticleSection
         icon="trash"
         tone="danger"

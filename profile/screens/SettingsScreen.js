@@ -26,7 +26,7 @@ export default function SettingsScreen() {
     <Screen title={t('profile.settings')}>
       <ListGroup>
         <ListRow icon="mail" title={t('auth.email')} subtitle={email} />
-        <RouteRow routeName="BlockedPeople" icon="hand-left" title={t('profile.blockedPeople')} />
+        <RouteRow routeName="BlockedPeople" icon="hand-left" title={t('blocks.title')} />
       </ListGroup>
       <PolicyLinks />
       <ListGroup>

@@ -5,6 +5,7 @@ import Button from '../../common/components/Button';
 import EmptyState from '../../common/components/EmptyState';
 import ProgressBar from '../../common/components/ProgressBar';
 import Screen from '../../common/components/Screen';
+import PushPermissionBanner from '../../common/push/PushPermissionBanner';
 import { playSuccessHaptic } from '../../common/services/haptics';
 import { spacing } from '../../common/theme/theme';
 import { getErrorMessage } from '../../common/translations/getErrorMessage';
@@ -50,6 +51,7 @@ export default function SubmissionStatusScreen({ navigation, route }) {
       ) : (
         <UnsentState draft={draft} />
       )}
+      {isSent && <PushPermissionBanner message={t('submissions.pushOffer')} />}
     </Screen>
   );
 }
