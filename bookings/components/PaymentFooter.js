@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Banner from '../../common/components/Banner';
 import Button from '../../common/components/Button';
 import ErrorBanner from '../../common/components/ErrorBanner';
@@ -12,12 +13,14 @@ import PendingPaymentBanner from './PendingPaymentBanner';
 export default function PaymentFooter({ payment: { status, error }, quote, onPay }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  // On a small phone the keyboard and a banner would leave no room for the field.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const canPay = status === 'idle' || status === 'notCharged';
 
   return (
     <>
       {!isOnline && <ErrorBanner error={OFFLINE_ERROR} />}
-      {status === 'notCharged' && (
+      {status === 'notCharged' && !isKeyboardVisible && (
         <Banner
           icon="alert-circle"
           tone="danger"

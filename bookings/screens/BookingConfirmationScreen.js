@@ -8,6 +8,7 @@ import SkeletonRows from '../../common/components/SkeletonRows';
 import PushPermissionBanner from '../../common/push/PushPermissionBanner';
 import AmountRow from '../components/AmountRow';
 import BookingCard from '../components/BookingCard';
+import BookingStatusBanner from '../components/BookingStatusBanner';
 import { useBooking } from '../hooks/useBookings';
 
 export default function BookingConfirmationScreen({ navigation, route }) {
@@ -45,6 +46,7 @@ export default function BookingConfirmationScreen({ navigation, route }) {
           />
         </BookingCard>
       )}
+      {booking?.status === 'declined' && <BookingStatusBanner booking={booking} />}
       <PushPermissionBanner message={t('bookings.pushMessage')} />
       <Banner icon="leaf" title={t('bookings.thanksTitle')} message={t('bookings.thanksMessage')} />
     </Screen>

@@ -30,7 +30,7 @@ export default function FormCalendar({ form, place, bookingWindow }) {
   function handleSelect(date) {
     const { dates, errorCode } = selectDate(selectedDates, date, place, bookingWindow);
     if (errorCode) {
-      form.setError('startDate', { message: errorCode });
+      form.setError('startDate', { message: errorCode }, { shouldFocus: true });
     } else {
       form.clearErrors(['startDate', 'endDate']);
       form.setValue('startDate', dates.startDate);
