@@ -21,7 +21,6 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
       snapPoints={sheet.snapPoints}
       onChange={sheet.setSnapIndex}
       topInset={sheet.mapPadding.top}
-      animateOnMount={false}
       enableDynamicSizing={false}
       backgroundStyle={styles.background}
       handleStyle={styles.handle}
