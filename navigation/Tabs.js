@@ -35,6 +35,7 @@ export default function Tabs() {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarBadgeStyle: {
+          end: -10,
           backgroundColor: colors.accent,
           color: colors.onAccent,
           fontFamily: typography.tag.fontFamily,

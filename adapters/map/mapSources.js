@@ -96,8 +96,8 @@ function createUserPositionLayers(colors) {
 
 function createLayersBySourceId({ colors }) {
   return {
-    userPosition: createUserPositionLayers(colors),
     places: createPlaceLayers(colors),
+    userPosition: createUserPositionLayers(colors),
     selectedPlace: [
       { id: 'selected-pin', type: 'symbol', layout: getPinLayout(SELECTED_PIN_SCALE) },
     ],

@@ -24,10 +24,11 @@ function defineStack({ name, projectId, portOffset }) {
   };
 }
 
-/** A stack is one set of local servers. The two use different ports, so both can run at once. */
+/** A stack is one set of local servers. Each has its own ports, so they can run at the same time. */
 export const STACKS = {
   dev: defineStack({ name: 'dev', projectId: 'demo-wendwell', portOffset: 0 }),
   test: defineStack({ name: 'test', projectId: 'demo-wendwell-test', portOffset: 10000 }),
+  bench: defineStack({ name: 'bench', projectId: 'demo-wendwell-bench', portOffset: 20000 }),
 };
 
 /** Returns the origin of one server, where serverName is a key of stack.ports. */

@@ -74,9 +74,7 @@ export default function InviteDetails({ code, inviter }) {
         <AppText color="textSecondary" align="center">
           {t(`invites.${inviteState}.message`, { name, code })}
         </AppText>
-        {['following', 'notFollowing'].includes(inviteState) && (
-          <FollowButton user={inviter} isCompact />
-        )}
+        {['following', 'notFollowing'].includes(inviteState) && <FollowButton user={inviter} />}
       </InviteHero>
       {inviteState === 'following' && <PushPermissionBanner message={t('feed.pushMessage')} />}
       <InviterDiscoveries inviter={inviter} />

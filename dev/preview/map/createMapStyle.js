@@ -20,6 +20,13 @@ function createBaseLayers({ water, land, border, label }) {
       paint: { 'line-color': border, 'line-width': 0.7 },
     },
     {
+      id: 'grid',
+      type: 'line',
+      ...fromLayer('grid'),
+      minzoom: 10,
+      paint: { 'line-color': border, 'line-opacity': 0.3 },
+    },
+    {
       id: 'town-dots',
       type: 'circle',
       ...fromLayer('towns'),
@@ -58,7 +65,7 @@ export function createMapStyle(colorScheme, shapes) {
       base: {
         type: 'vector',
         tiles: [`${getServerUrl(previewStack, 'geo')}/tiles/{z}/{x}/{y}`],
-        maxzoom: 12,
+        maxzoom: 18,
       },
       userPosition: { type: 'geojson', data: shapes.userPosition },
       selectedPlace: { type: 'geojson', data: shapes.selectedPlace },

@@ -5,8 +5,29 @@ import atlas from 'world-atlas/countries-10m.json' with { type: 'json' };
 import { TOWNS } from './towns.js';
 
 const TILE_EXTENT = 4096;
-const INDEX_OPTIONS = { maxZoom: 12, indexMaxZoom: 2, extent: TILE_EXTENT };
+const INDEX_OPTIONS = { maxZoom: 18, indexMaxZoom: 2, extent: TILE_EXTENT };
 const POINT_GEOMETRY_TYPE = 1;
+const LINE_GEOMETRY_TYPE = 2;
+const GRID_CELL_COUNT = 8;
+
+// Between towns the land is one flat colour, on which a pan would be invisible.
+const GRID_FEATURE = {
+  type: LINE_GEOMETRY_TYPE,
+  tags: {},
+  geometry: Array.from(
+    { length: GRID_CELL_COUNT },
+    (_, index) => ((index + 0.5) * TILE_EXTENT) / GRID_CELL_COUNT,
+  ).flatMap((offset) => [
+    [
+      [offset, 0],
+      [offset, TILE_EXTENT],
+    ],
+    [
+      [0, offset],
+      [TILE_EXTENT, offset],
+    ],
+  ]),
+};
 
 /** Removes the jumps of 360° that the atlas has where a line crosses the antimeridian. */
 function unwrapLine(line) {
@@ -63,12 +84,13 @@ function getTownFeatures(zoom, column, row) {
   return features;
 }
 
-/** Returns a vector tile with the layers land, borders and towns. */
+/** Returns a vector tile with the layers land, borders, grid and towns. */
 export function encodeTile(zoom, column, row) {
   const emptyLayer = { features: [] };
   const layers = {
     land: landIndex.getTile(zoom, column, row) ?? emptyLayer,
     borders: borderIndex.getTile(zoom, column, row) ?? emptyLayer,
+    grid: { features: [GRID_FEATURE] },
     towns: { features: getTownFeatures(zoom, column, row) },
   };
   return tileEncoder.fromGeojsonVt(layers, { version: 2 });

@@ -5,10 +5,11 @@ export { captureScreen } from './captureScreen.js';
 export { t } from './translate.js';
 export { expect };
 
-// Logged by Chromium or by a library's browser build, and never on a phone.
+// Logged by Chromium, or by a library about its browser build or these tests' settings.
 const THIRD_PARTY_MESSAGES = [
   /^Failed to load resource/,
   /GL Driver Message/,
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   /^props\.pointerEvents is deprecated/,
   /^"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
