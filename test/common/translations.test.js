@@ -41,9 +41,10 @@ const frenchTexts = new Map(listEntries(frenchBundles));
 const keys = [...englishTexts.keys()].map((key) => key.replace(PLURAL_SUFFIX_PATTERN, ''));
 
 // A template such as `categories.${category}` matches each key with any text in that segment.
-const keyPatterns = findMatches(sourceText, /(?:\bt\(\s*|i18nKey=\{)`(\w+\.[^`]*\$\{[^`]*)`/g).map(
-  (template) => new RegExp(`^${template.replace(/\$\{[^}]*\}/g, '[\\w-]+')}$`),
-);
+const keyPatterns = findMatches(
+  sourceText,
+  /(?:\bt\(\s*\[?|i18nKey=\{)`(\w+\.[^`]*\$\{[^`]*)`/g,
+).map((template) => new RegExp(`^${template.replace(/\$\{[^}]*\}/g, '[\\w-]+')}$`));
 
 function isKeyUsed(key) {
   if (sourceText.includes(`'${key}'`) || sourceText.includes(`"${key}"`)) return true;
