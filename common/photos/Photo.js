@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { createContext, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useIsOnline } from '../connectivity/useIsOnline';
 import { useDependencies } from '../dependencies';
 
 const FADE_TRANSITION = { transitionProperty: 'opacity', transitionDuration: '180ms' };
@@ -26,20 +27,29 @@ export default function Photo({ photoUrl, isFullSize, contentFit = 'cover', onEr
 }
 
 // expo-image's own `transition` hides an image whose load event fires twice.
-function FadingImage({ uri, ...imageProps }) {
-  const [isLoaded, setIsLoaded] = useState(false);
+function FadingImage({ uri, contentFit, onError }) {
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState('loading');
+
+  function handleError() {
+    setStatus('failed');
+    onError?.();
+  }
 
   return (
     <Animated.View
-      style={[StyleSheet.absoluteFill, FADE_TRANSITION, { opacity: isLoaded ? 1 : 0 }]}
+      style={[StyleSheet.absoluteFill, FADE_TRANSITION, { opacity: status === 'loaded' ? 1 : 0 }]}
     >
       <Image
+        // The key changes on reconnect, which loads a failed image again.
+        key={status === 'failed' && !isOnline}
         source={uri}
+        contentFit={contentFit}
         accessibilityLabel=""
         cachePolicy="memory-disk"
-        onLoad={() => setIsLoaded(true)}
+        onLoad={() => setStatus('loaded')}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
-        {...imageProps}
       />
     </Animated.View>
   );

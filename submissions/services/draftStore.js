@@ -1,9 +1,12 @@
+import { Mutex } from 'es-toolkit/promise';
 import { createStore } from 'zustand/vanilla';
 import { getErrorReason, isRefusal } from '../../common/firebase/errors.js';
 import { coalesceCalls } from '../../common/services/concurrency.js';
 import { getAccountDirectory } from '../../common/storage/accountData.js';
 import { getAccountKey, readJsonByPrefix, writeJson } from '../../common/storage/jsonStorage.js';
 import { sendDraft } from './sendDraft.js';
+
+const NEW_DRAFT_FIELDS = { isQueued: false, refusal: null, uploadsByPhotoId: {} };
 
 export function getDraftDirectory(userId, draftId) {
   return `${getAccountDirectory(userId)}/drafts/${draftId}`;
@@ -18,12 +21,13 @@ export function getDraftDirectory(userId, draftId) {
 export function createDraftStore(dependencies, userId, onSent) {
   const { storage, files } = dependencies;
   const keyPrefix = getAccountKey(userId, 'draft:');
+  const writeLock = new Mutex();
 
   const store = createStore(() => ({
     drafts: [],
     activeSend: null,
     syncError: null,
-    saveDraft: (id, values) => writeDraft(id, { values, isQueued: false, updatedAt: Date.now() }),
+    saveDraft: (id, values) => writeDraft(id, { values, updatedAt: Date.now() }),
     queueDraft,
     removeDraft,
     sync: coalesceCalls(sendQueuedDrafts),
@@ -44,9 +48,15 @@ export function createDraftStore(dependencies, userId, onSent) {
   /** Rejects, and leaves the state as it is, when the device cannot store the draft. */
   async function writeDraft(id, fields) {
     await loadPromise;
-    const draft = { id, refusal: null, uploadsByPhotoId: {}, ...getDraft(id), ...fields };
-    await writeJson(storage, keyPrefix + id, draft);
-    store.setState({ drafts: sortByRecency([draft, ...getOtherDrafts(id)]) });
+    // Without the lock, an autosave could overwrite the `isQueued` of a write still in progress.
+    await writeLock.acquire();
+    try {
+      const draft = { ...NEW_DRAFT_FIELDS, ...getDraft(id), ...fields, id };
+      await writeJson(storage, keyPrefix + id, draft);
+      store.setState({ drafts: sortByRecency([draft, ...getOtherDrafts(id)]) });
+    } finally {
+      writeLock.release();
+    }
   }
 
   /** Resolves once the draft is stored as queued. Sending continues in the background. */

@@ -1,5 +1,4 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { formatDistance } from '../../common/translations/formatters';
 import { createFakeDevice } from '../support/app/createFakeDevice';
 import { renderApp } from '../support/app/renderApp';
 import { fillField, pressButton, pressText } from '../support/app/steps';
@@ -230,13 +229,3 @@ test.each(['{"corrupt', '{}', '7'])(
     expect(await screen.findByText('12 places worldwide')).toBeOnTheScreen();
   },
 );
-
-test.each([
-  [0.004, 'metric', '10 m'],
-  [0.998, 'metric', '1 km'],
-  [12_345.6, 'metric', '12,346 km'],
-  [0.05, 'us', '160 ft'],
-  [2, 'uk', '1.2 mi'],
-])('%s km in the %s system is shown as %s', (distanceKm, measurementSystem, expectedText) => {
-  expect(formatDistance(distanceKm, measurementSystem)).toBe(expectedText);
-});

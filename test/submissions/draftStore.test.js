@@ -108,6 +108,16 @@ test('repeating the final write succeeds and changes nothing', async () => {
   expect(await findSubmissions()).toHaveLength(1);
 });
 
+test('an autosave that overlaps the submission does not take the draft out of the queue', async () => {
+  const values = await buildValues(1);
+  const { queueDraft, saveDraft, sync } = openStore().getState();
+
+  await Promise.all([queueDraft(draftId, values), saveDraft(draftId, values)]);
+  await sync();
+
+  expect(await findSubmissions()).toHaveLength(1);
+});
+
 test('a sent draft leaves no file or key on the device', async () => {
   await submit(await buildValues(1));
 
