@@ -45,15 +45,8 @@ service cloud.firestore {
       return data.keys().hasAll(fieldNames) && data.keys().hasOnly(fieldNames);
     }
 
-    // size() counts an emoji twice, and the app's schemas count it once.
-    function countCharacters(text) {
-      return text.replace('.', 'x').size();
-    }
-
     function isText(value, minLength, maxLength) {
-      return value is string
-        && countCharacters(value.trim()) >= minLength
-        && countCharacters(value) <= maxLength;
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
     }
 
     function isOptionalText(value, maxLength) {

@@ -40,6 +40,8 @@ function createTriggers(services, secrets) {
   function createDocumentTrigger(onEvent, collectionId, handleEvent) {
     return onEvent({ ...options, retry: true, document: `${collectionId}/{id}` }, (event) => {
       const { before, after } = event.data;
+      // Deleting a document that does not exist can still raise an event.
+      if (!before.exists && !after.exists) return null;
       return handleEvent(services, {
         id: event.params.id,
         before: before.data(),

@@ -4,6 +4,7 @@ import QueryList from '../../common/components/QueryList';
 import { useModerationQueue } from '../hooks/useModerationQueries';
 import { getBookingQueuePage } from '../services/queueService';
 import BookingRequestCard from './BookingRequestCard';
+import QueueSkeleton from './QueueSkeleton';
 
 export default function BookingsTab() {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export default function BookingsTab() {
   return (
     <QueryList
       query={queueQuery}
+      skeleton={<QueueSkeleton />}
       emptyState={
         <EmptyState
           icon="calendar-outline"

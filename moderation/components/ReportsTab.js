@@ -3,6 +3,7 @@ import EmptyState from '../../common/components/EmptyState';
 import QueryList from '../../common/components/QueryList';
 import { useModerationQueue } from '../hooks/useModerationQueries';
 import { getReportQueuePage } from '../services/queueService';
+import QueueSkeleton from './QueueSkeleton';
 import ReportedPlaceCard from './ReportedPlaceCard';
 
 export default function ReportsTab() {
@@ -12,6 +13,7 @@ export default function ReportsTab() {
   return (
     <QueryList
       query={queueQuery}
+      skeleton={<QueueSkeleton />}
       emptyState={
         <EmptyState
           icon="flag-outline"

@@ -13,8 +13,7 @@ import DonationRow from '../../common/donations/DonationRow';
 import { useDonations } from '../../common/donations/useDonations';
 import GradientOverlay from '../../common/illustrations/GradientOverlay';
 import LandscapeIllustration from '../../common/illustrations/LandscapeIllustration';
-import { radii, spacing } from '../../common/theme/theme';
-import { useTheme } from '../../common/theme/useTheme';
+import { radii, spacing, themes } from '../../common/theme/theme';
 import DonationTotalsCard from '../components/DonationTotalsCard';
 
 export default function OurImpactScreen() {
@@ -40,14 +39,13 @@ export default function OurImpactScreen() {
 
 function PledgeCard() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <View style={styles.pledge}>
       <LandscapeIllustration variant="dawn" />
       <GradientOverlay
-        color={colors.photoBackdrop}
+        color={themes.dark.colors.accentSurface}
         topOpacity={0}
-        bottomOpacity={0.75}
+        bottomOpacity={1}
         style={styles.shade}
       />
       <View accessible style={styles.pledgeTexts}>
@@ -88,7 +86,7 @@ function DonationReport({ donations }) {
 
 const styles = StyleSheet.create({
   pledge: { overflow: 'hidden', borderRadius: radii.card },
-  shade: { top: 0, bottom: 0 },
-  pledgeTexts: { padding: spacing.lg, paddingTop: 88 },
+  shade: { top: 40, bottom: 0 },
+  pledgeTexts: { padding: spacing.lg, paddingTop: 108 },
   share: { fontSize: 46, lineHeight: 54 },
 });

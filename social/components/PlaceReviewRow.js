@@ -7,14 +7,14 @@ import PlaceCover from '../../places/components/PlaceCover';
 import PlaceMetaLine from '../../places/components/PlaceMetaLine';
 import { formatTownAndCountry } from '../../places/services/placeFormatters';
 
-/** A place of any status: its cover, name and area, then `detail` text and `children` as tags. */
-export default function PlaceReviewRow({ place, detail, onPress, children }) {
+/** A place of any status: its cover, name and area, then `children` as tags. */
+export default function PlaceReviewRow({ place, onPress, children }) {
   const content = (
     <>
       <PlaceCover place={place} size={64} />
       <View style={styles.texts}>
         <AppText variant="row">{place.name}</AppText>
-        <PlaceMetaLine category={place.category} details={[formatTownAndCountry(place), detail]} />
+        <PlaceMetaLine category={place.category} details={[formatTownAndCountry(place)]} />
         <View style={styles.tags}>{children}</View>
       </View>
     </>

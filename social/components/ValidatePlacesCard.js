@@ -3,11 +3,13 @@ import { getMissingPlaceCount, VOTER_MIN_PLACE_COUNT } from '@wendwell/functions
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOwnProfile } from '../../auth/hooks/useOwnProfile';
+import { userKeys } from '../../auth/services/profileService';
 import AppText from '../../common/components/AppText';
 import Card from '../../common/components/Card';
 import Icon from '../../common/components/Icon';
 import TextButton from '../../common/components/TextButton';
 import Touchable from '../../common/components/Touchable';
+import { useRefetchOnFocus } from '../../common/hooks/useRefetchOnFocus';
 import { createThemedStyles } from '../../common/theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../common/theme/theme';
 
@@ -17,6 +19,7 @@ export default function ValidatePlacesCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { data: profile } = useOwnProfile();
+  useRefetchOnFocus(userKeys.all);
   const missingCount = getMissingPlaceCount(profile?.publishedPlaceCount ?? 0);
   const isVoter = missingCount === 0;
   const placeCount = VOTER_MIN_PLACE_COUNT - missingCount;

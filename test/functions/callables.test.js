@@ -15,12 +15,34 @@ import { createIsolatedContext } from '../support/server/serverContext.js';
 
 const OVERSIZED_TEXT = 'A'.repeat(9_000_000);
 
+const UUID = '3f2b8c1e-5a47-4d09-9c66-0e1f2a3b4c5d';
+const BOOKING_REQUEST = {
+  placeId: 'place',
+  startDate: '2030-04-10',
+  endDate: '2030-04-12',
+  time: '19:30',
+  partySize: 2,
+  note: null,
+};
+
 /** `[expected access, well-formed input]` for every callable. */
 const CONTRACTS = {
   acceptInvite: ['user', { code: 'ABCD2345' }],
+  cancelBooking: ['user', { bookingId: UUID }],
   castVote: ['user', { placeId: 'place', decision: 'reject', reason: 'Closed.' }],
+  checkPayment: ['user', { bookingId: UUID }],
   confirmVisit: ['user', { placeId: 'place', impactTags: ['organic'] }],
+  createBooking: [
+    'user',
+    {
+      ...BOOKING_REQUEST,
+      bookingId: UUID,
+      paymentToken: 'token',
+      acceptedQuote: { amount: 76, currency: 'EUR', refundPercent: 100, refundNote: null },
+    },
+  ],
   createProfile: ['user', { displayName: 'Inès' }],
+  decideBooking: ['moderator', { bookingId: UUID, decision: 'decline', reason: 'Full.' }],
   deleteDonation: ['moderator', { donationId: 'donation' }],
   editPlace: [
     'moderator',
@@ -34,6 +56,7 @@ const CONTRACTS = {
   findDuplicatePlaces: ['user', { name: 'Sawah', category: 'ngo', town: 'Ubud', lat: 1, lng: 2 }],
   moderatePlace: ['moderator', { placeId: 'place', action: 'reject', reason: 'Closed.' }],
   previewInvite: ['guest', { code: 'ABCD2345' }],
+  recordReferral: ['user', { ...BOOKING_REQUEST, referralId: UUID }],
   registerDeviceToken: ['user', { token: 'token', platform: 'ios', language: 'en' }],
   resolveReports: [
     'moderator',
@@ -105,7 +128,10 @@ test.each(callableNames)('%s names each malformed or oversized field', async (na
 
 test.each([
   'acceptInvite',
+  'cancelBooking',
   'confirmVisit',
+  'createBooking',
+  'decideBooking',
   'findDuplicatePlaces',
   'moderatePlace',
   'resolveReports',
@@ -120,7 +146,17 @@ test.each([
 });
 
 describe('the entry points', () => {
-  const functionNames = Object.keys(createFunctions({})).sort();
+  const functions = createFunctions({});
+  const functionNames = Object.keys(functions).sort();
+
+  test.each(functionNames.filter((name) => name.endsWith('Written')))(
+    '%s ignores the deletion of a document that did not exist',
+    async (name) => {
+      const snapshot = await context.firestore.doc('places/missing').get();
+      const event = { params: { id: snapshot.id }, data: { before: snapshot, after: snapshot } };
+      expect(await functions[name].run(event)).toBeNull();
+    },
+  );
 
   test.each(['./functions/index.js', './dev/functions/index.js'])(
     '%s exports every function',

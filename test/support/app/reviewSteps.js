@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { pressButton } from '../bookings/screenSteps';
+import { pressButton } from './steps';
 import { createModerator } from '../server/factories';
 import { getStackContext } from '../server/serverContext';
 import { renderApp } from './renderApp';
