@@ -52,11 +52,23 @@ async function getGoogleCredential(googleSignIn) {
   return idToken && GoogleAuthProvider.credential(idToken);
 }
 
+async function createAccount(firebaseClient, { email, password }) {
+  try {
+    await awaitAuthRequest(createUserWithEmailAndPassword(firebaseClient.auth, email, password));
+  } catch (error) {
+    if (error.reason !== 'emailTaken') throw error;
+    // An earlier attempt whose reply was lost may have created the account.
+    await signInWithPassword(firebaseClient, { email, password }).catch((signInError) => {
+      throw signInError.reason === 'credentialsInvalid' ? error : signInError;
+    });
+  }
+}
+
 /** `displayName` is stored first, so that the profile gets it even when the app is killed midway. */
 export async function signUp({ firebaseClient, storage }, { displayName, email, password }) {
   await saveSignUpName(storage, email, displayName);
   try {
-    await awaitAuthRequest(createUserWithEmailAndPassword(firebaseClient.auth, email, password));
+    await createAccount(firebaseClient, { email, password });
   } catch (error) {
     if (error.reason) await clearSignUpName(storage, email);
     throw error;
@@ -88,7 +100,13 @@ export async function deleteAccount(dependencies, password) {
       : EmailAuthProvider.credential(authUser.email, password);
   if (!credential) throw createReasonError('confirmationCancelled', 'Google sign-in was cancelled');
 
-  await awaitAuthRequest(reauthenticateWithCredential(authUser, credential));
-  await awaitAuthRequest(deleteUser(authUser));
+  try {
+    await awaitAuthRequest(reauthenticateWithCredential(authUser, credential));
+    await awaitAuthRequest(deleteUser(authUser));
+  } catch (error) {
+    // The user's own e-mail can mismatch only when an attempt whose reply was lost deleted the account.
+    if (error.reason !== 'accountMismatch' || password === undefined) throw error;
+    await signOut(auth);
+  }
   await removeAccountData(dependencies, authUser.uid);
 }

@@ -34,7 +34,7 @@ export default function TextField({
   }
 
   const accessory = characterLimit ? (
-    <CharacterCounter count={[...value.trim()].length} limit={characterLimit} />
+    <CharacterCounter count={value.trim().length} limit={characterLimit} />
   ) : (
     labelAccessory
   );

@@ -15,9 +15,12 @@ export async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Chooses `value` in the screen's only picker, which on iOS is behind the button `label`. */
+/** Chooses `value` in the picker `label`, which on iOS is in a sheet. */
 export async function selectOption(label, value) {
   if (Platform.OS === 'ios') await pressButton(label);
-  await fireEventAsync(screen.UNSAFE_getByType(Picker), 'valueChange', String(value));
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === label);
+  await fireEventAsync(picker, 'valueChange', String(value));
   if (Platform.OS === 'ios') await pressButton('Done');
 }
