@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import StateIllustration from '../illustrations/StateIllustration';
 import { spacing } from '../theme/theme';
 import AppText from './AppText';
@@ -17,9 +18,13 @@ export default function EmptyState({
   isCompact,
   children,
 }) {
+  const isShortScreen = useIsShortScreen();
+
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <StateIllustration icon={icon} tone={tone} height={isCompact ? 76 : 132} />
+      {!(isCompact && isShortScreen) && (
+        <StateIllustration icon={icon} tone={tone} height={isCompact ? 76 : 132} />
+      )}
       <AppText role="heading" variant="section" align="center">
         {title}
       </AppText>

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+// With less room than this for the title, the value or accessory moves to a line of its own.
+const MIN_TEXT_WIDTH = 125;
 
 /**
  * A row of a ListGroup: an icon tile (or `leading`), title and subtitle, then `value` text or an
@@ -19,19 +22,19 @@ export default function ListRow({
   accessory,
   onPress,
 }) {
+  const { fontScale } = useWindowDimensions();
+
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+        </View>
+        {Boolean(value) && <AppText variant="secondary">{value}</AppText>}
+        {accessory && <View>{accessory}</View>}
       </View>
-      {Boolean(value) && (
-        <AppText variant="secondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {accessory && <View>{accessory}</View>}
     </>
   );
 
@@ -53,6 +56,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -63,5 +63,10 @@ const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   title: { flex: 1, padding: spacing.sm },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
 }));

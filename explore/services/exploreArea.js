@@ -14,7 +14,7 @@ import { getBoundsAround } from '../../places/services/locationSearch.js';
 const WORLD_MAX_ZOOM = 1.5;
 const NEARBY_PLACE_COUNT = 20;
 const NEARBY_MARGIN_KM = 1;
-const NEARBY_MAX_RADIUS_KM = 50;
+const NEARBY_MAX_RADIUS_KM = 30;
 const NAMED_AREA_MAX_RADIUS_KM = 150;
 const NEAREST_PLACE_COUNT = 3;
 

@@ -94,5 +94,5 @@ function PinPicker({ initialCamera, category, onConfirm, onClose }) {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   search: { position: 'absolute', top: spacing.md, left: spacing.lg, right: spacing.lg },
-  hint: { marginTop: spacing.md },
+  hint: { marginTop: spacing.xs },
 });

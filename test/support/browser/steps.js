@@ -43,7 +43,7 @@ export async function searchFor(page, queryText) {
 }
 
 export async function dragMap(page) {
-  await page.mouse.move(60, 260);
+  await page.mouse.move(40, 260);
   await page.mouse.down();
   await page.mouse.move(110, 240, { steps: 4 });
   await page.mouse.up();
