@@ -51,6 +51,8 @@ export async function deletePlaceDependents({ firestore }, place) {
   for (const collectionId of DEPENDENT_COLLECTIONS) {
     await deleteMatches(firestore.collection(collectionId).where('placeId', '==', place.id));
   }
+  // A moderator's reason can name the submitter.
+  await deleteMatches(firestore.collection('auditLog').where('subjectId', '==', place.id));
   await syncReportQueue(firestore, place.id);
   await deleteUnreferencedPhotos(firestore, place.photoUrls);
 }

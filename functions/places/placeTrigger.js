@@ -19,7 +19,7 @@ function notifySubmitter(context, place, kind, subjectId = place.id) {
 
 async function notifyFollowers(context, placeId) {
   const { firestore } = context;
-  // The event may be late, so the place is read again before anyone hears about it.
+  // The event may be late, so the place is read again before followers are notified.
   const place = await firestore.doc(`places/${placeId}`).get();
   if (place.get('status') !== 'published' || !place.get('submittedBy')) return;
 

@@ -55,7 +55,7 @@ svg {
 }
 
 main {
-  overflow: hidden;
+  overflow: clip;
   border: 1px solid var(--border);
   border-radius: 22px;
   background: var(--surface);
@@ -86,7 +86,8 @@ img.cover {
 }
 
 .content {
-  display: grid;
+  display: flex;
+  flex-direction: column;
   gap: 14px;
   padding: 20px;
 }
@@ -122,7 +123,7 @@ img.cover {
 }
 
 .button {
-  flex: 1;
+  flex-grow: 1;
   padding: 14px;
   border: 1px solid var(--border);
   border-radius: 14px;
@@ -134,6 +135,8 @@ img.cover {
 }
 
 .button.primary {
+  position: sticky;
+  bottom: 16px;
   border-color: var(--accent);
   background: var(--accent);
   color: var(--on-accent);

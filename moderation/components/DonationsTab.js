@@ -27,11 +27,8 @@ export default function DonationsTab() {
           />
         }
         renderItem={({ item: donation }) => (
-          <Card isPadded={false}>
-            <DonationRow
-              donation={donation}
-              onPress={() => navigation.navigate('EditDonation', { donation })}
-            />
+          <Card isPadded={false} onPress={() => navigation.navigate('EditDonation', { donation })}>
+            <DonationRow donation={donation} />
           </Card>
         )}
       />

@@ -1,17 +1,23 @@
 import { formatPrice } from '@wendwell/functions/domain/money';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../common/components/AppText';
 import { formatPeriod } from '../../common/donations/donationService';
 import { createThemedStyles } from '../../common/theme/createThemedStyles';
 import { radii, spacing } from '../../common/theme/theme';
+import { i18n } from '../../common/translations/i18n';
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
 
+/** A column has room for about 8 characters, so a large amount is abbreviated. */
+function formatBarLabel(amount, currency) {
+  if (amount >= 1e6) return i18n.t('impact.millions', { value: Math.round(amount / 1e5) / 10 });
+  if (amount >= 1e5) return i18n.t('impact.thousands', { value: Math.round(amount / 1e3) });
+  return formatPrice(Math.round(amount), currency, i18n.language);
+}
+
 /** One bar for each of `quarters`, `[{ period, amount }]`, all in `currency`. */
 export default function DonationChart({ quarters, currency }) {
-  const { i18n } = useTranslation();
   const styles = useStyles();
   const maxAmount = Math.max(...quarters.map(({ amount }) => amount));
 
@@ -23,7 +29,7 @@ export default function DonationChart({ quarters, currency }) {
         return (
           <View key={period} accessible style={styles.column}>
             <AppText variant="tag" color={isEarlier ? 'textSecondary' : 'text'} align="center">
-              {formatPrice(Math.round(amount), currency, i18n.language)}
+              {formatBarLabel(amount, currency)}
             </AppText>
             <View style={[styles.bar, { height }, isEarlier && styles.earlierBar]} />
             <AppText variant="tag" color="textSecondary" align="center">

@@ -13,7 +13,14 @@ export default function PlaceReviewRow({ place, onPress, children }) {
     <>
       <PlaceCover place={place} size={64} />
       <View style={styles.texts}>
-        <AppText variant="row">{place.name}</AppText>
+        <View style={styles.row}>
+          <AppText variant="row" style={styles.name}>
+            {place.name}
+          </AppText>
+          {onPress && (
+            <Icon name="chevron-forward" size={18} color="textSecondary" style={styles.chevron} />
+          )}
+        </View>
         <PlaceMetaLine category={place.category} details={[formatTownAndCountry(place)]} />
         <View style={styles.tags}>{children}</View>
       </View>
@@ -24,7 +31,6 @@ export default function PlaceReviewRow({ place, onPress, children }) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-forward" size={18} color="textSecondary" style={styles.chevron} />
     </Touchable>
   );
 }
@@ -32,6 +38,7 @@ export default function PlaceReviewRow({ place, onPress, children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: 2, marginLeft: spacing.md },
+  name: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 2 },
   chevron: { marginTop: 2 },
 });

@@ -4,9 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import Button from '../../common/components/Button';
 import Chip from '../../common/components/Chip';
 import ChipRow from '../../common/components/ChipRow';
-import ConfirmSheet from '../../common/components/ConfirmSheet';
+import ErrorBanner from '../../common/components/ErrorBanner';
+import ModalSheet from '../../common/components/ModalSheet';
 import FormTextField from '../../common/forms/FormTextField';
 import { spacing } from '../../common/theme/theme';
 
@@ -18,10 +20,15 @@ const reasonFormSchema = z.object({ reason: decisionReasonSchema });
  */
 export default function ReasonSheet({
   isOpen,
+  title,
+  message,
+  confirmLabel,
+  isLoading,
+  error,
   initialReason = '',
   suggestions = [],
   onConfirm,
-  ...sheetProps
+  onClose,
 }) {
   const { t } = useTranslation();
   const { control, handleSubmit, getValues, setValue } = useForm({
@@ -36,13 +43,24 @@ export default function ReasonSheet({
   }
 
   if (!isOpen) return null;
+  // One button only, so that the field stays visible above the keyboard on a small phone.
+  const footer = (
+    <Button
+      label={confirmLabel}
+      variant="danger"
+      isLoading={isLoading}
+      onPress={handleSubmit(({ reason }) => onConfirm(reason))}
+    />
+  );
   return (
-    <ConfirmSheet onConfirm={handleSubmit(({ reason }) => onConfirm(reason))} {...sheetProps}>
+    <ModalSheet title={title} footer={footer} onClose={onClose}>
+      <ErrorBanner error={error} />
       <FormTextField
         control={control}
         name="reason"
         label={t('voting.reason')}
         characterLimit={MODERATION_LIMITS.reasonMax}
+        hint={message}
         multiline
       />
       {suggestions.length > 0 && (
@@ -57,7 +75,7 @@ export default function ReasonSheet({
           ))}
         </ChipRow>
       )}
-    </ConfirmSheet>
+    </ModalSheet>
   );
 }
 

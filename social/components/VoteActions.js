@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Button from '../../common/components/Button';
 import ErrorBanner from '../../common/components/ErrorBanner';
 import { useShowToast } from '../../common/components/ToastProvider';
@@ -12,6 +12,8 @@ import { useCastVote } from '../hooks/useCastVote';
 import { getRejectionSuggestions } from '../services/rejectionSuggestions';
 import ReasonSheet from './ReasonSheet';
 
+const MIN_WIDTH_FOR_ICONS = 360;
+
 /**
  * Approve and Reject for `place`, and Skip when `onSkip` is given. `onDone` is called when the vote
  * is saved, and when voting on the place turns out to have closed.
@@ -22,6 +24,7 @@ export default function VoteActions({ place, initialReason, onDone, onSkip }) {
   const isOnline = useIsOnline();
   const { mutate, isPending, error } = useCastVote();
   const [isRejecting, setIsRejecting] = useState(false);
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const shownError = isOnline ? error : OFFLINE_ERROR;
 
   function handleVoteError(voteError) {
@@ -41,7 +44,7 @@ export default function VoteActions({ place, initialReason, onDone, onSkip }) {
       <View style={styles.row}>
         <Button
           label={t('voting.reject')}
-          icon="close"
+          icon={hasRoomForIcons && 'close'}
           variant="danger"
           disabled={isPending || !isOnline}
           onPress={() => setIsRejecting(true)}
@@ -58,7 +61,7 @@ export default function VoteActions({ place, initialReason, onDone, onSkip }) {
         )}
         <Button
           label={t('voting.approve')}
-          icon="checkmark"
+          icon={hasRoomForIcons && 'checkmark'}
           disabled={!isOnline}
           isLoading={isPending}
           onPress={() => submitVote({ decision: 'approve' })}

@@ -9,7 +9,7 @@ const READ_AHEAD_PLACE_COUNT = 3;
 
 /**
  * Steps through the places that await the user's vote. `query.data` is the current place, or null
- * at the end. The list is not refreshed meanwhile, so a card never changes under the user's thumb.
+ * at the end. The list is not refreshed meanwhile, so the current place changes only on an action.
  */
 export function useVotingQueue() {
   const { firebaseClient } = useDependencies();

@@ -76,7 +76,7 @@ test('a place that is created as published notifies nobody', async () => {
 describe('withdrawPlace', () => {
   const withdrawPlace = (placeId) => callHandler(context, user, 'withdrawPlace', { placeId });
 
-  test('deletes the place with its votes, queue entry and photos', async () => {
+  test('deletes the place with its votes, queue entry, history and photos', async () => {
     const photoUrl = await createPhoto(context, user.id);
     const { id: placeId } = await createPlace(context, {
       status: 'pending',
@@ -87,6 +87,7 @@ describe('withdrawPlace', () => {
       placeId,
       decision: 'approve',
     });
+    await context.firestore.collection('auditLog').add({ action: 'edit', subjectId: placeId });
 
     await callWithPlaceTrigger(context, user, 'withdrawPlace', { placeId });
 

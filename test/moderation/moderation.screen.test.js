@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { setUserRole } from '../../functions/users/roles';
 import {
   findQueueCard,
   openModeration,
@@ -12,7 +13,7 @@ import { getStackPaymentContext } from '../support/bookings/paymentContext';
 import { fillField, pressButton } from '../support/app/steps';
 import { callHandler } from '../support/server/callHandler';
 import { findDocuments, readDocument } from '../support/server/documents';
-import { buildDonation, createId, createVoter } from '../support/server/factories';
+import { buildDonation, createId, createUser, createVoter } from '../support/server/factories';
 import { createQueueFixture } from '../support/server/queueFactories';
 import { createIsolatedContext, getStackContext } from '../support/server/serverContext';
 
@@ -28,6 +29,21 @@ async function openPlace(place) {
   await pressButton(place.name);
   return session;
 }
+
+test('a granted role opens Moderation without a new sign-in', async () => {
+  const [user, place] = await Promise.all([createUser(context), createQueuedPlace()]);
+  const app = await renderApp({ user });
+  await openTab('Profile');
+  await screen.findByText(user.displayName);
+  expect(screen.queryByText('Moderation')).not.toBeOnTheScreen();
+
+  await setUserRole(context, { userId: user.id, role: 'moderator' });
+  await app.restart();
+
+  await openTab('Profile');
+  await pressButton('Moderation');
+  expect(await screen.findByText(place.name)).toBeOnTheScreen();
+});
 
 test('Pending shows the flags, the tally and the voters’ reasons', async () => {
   const { name } = await createQueuedPlace({ status: 'published' });

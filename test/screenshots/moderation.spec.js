@@ -52,7 +52,7 @@ test('Reports, Bookings and Team', async ({ app, page }) => {
   await captureScreen(page, 'moderation-reports');
   await getButton(page, 'moderation.reports.uphold').first().click();
   await captureScreen(page, 'moderation-uphold');
-  await getButton(page, 'common.cancel').click();
+  await getButton(page, 'common.close').click();
 
   await selectTab(page, 'team');
   await getRow(page, 'Amara Diallo').waitFor();
