@@ -13,14 +13,15 @@ function getExplanationKey(booking) {
 /** Says what the booking's status means for the traveller. */
 export default function BookingStatusBanner({ booking }) {
   const { t } = useTranslation();
-  const keyPrefix = `bookings.explanations.${getExplanationKey(booking)}`;
+  const key = getExplanationKey(booking);
 
   return (
     <Banner
       {...BOOKING_STATUS_STYLES[booking.status]}
-      title={t(`${keyPrefix}.title`)}
+      title={t(`bookings.explanations.${key}.title`)}
       message={
-        booking.declineReason ?? t(`${keyPrefix}.message`, { hours: BOOKING_LIMITS.answerHours })
+        booking.declineReason ??
+        t(`bookings.explanations.${key}.message`, { hours: BOOKING_LIMITS.answerHours })
       }
     />
   );

@@ -15,7 +15,12 @@ export default function RefundTerms({ quote }) {
       amount: formatAmount(getCancellationRefund(quote), quote.currency),
     },
   );
-  const sentences = [cancellationText, t('bookings.refundTerms.declined'), quote.refundNote];
+  const requestTerms = [cancellationText, t('bookings.refundTerms.declined')];
+  const sentences = [
+    ...(quote.status === 'confirmed' ? [] : requestTerms),
+    t('bookings.refundTerms.confirmed'),
+    quote.refundNote,
+  ];
 
   return (
     <AppText variant="secondary">

@@ -23,7 +23,7 @@ export function formatFullDate(date) {
 
 /** Formats 'HH:mm' for the user's locale. */
 export function formatTimeOfDay(time) {
-  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' };
+  const options = { hour: '2-digit', minute: '2-digit', timeZone: 'UTC' };
   return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(i18n.language, options);
 }
 

@@ -5,14 +5,15 @@ import { documentIdSchema } from '../domain/documentId.js';
 import { createOptionalTextSchema } from '../domain/optionalText.js';
 import { createRefusal } from '../runtime/refusals.js';
 
-/** Checks types only. The rules that depend on the place are in validateBookingRequest. */
+/** Bounds the input's types and sizes. validateBookingRequest holds the rules. */
 export const bookingRequestSchema = z.object({
   placeId: documentIdSchema,
-  startDate: z.string('startDateRequired'),
-  endDate: z.string().nullish(),
-  time: z.string().nullish(),
-  partySize: z.number('partySizeInvalid'),
-  note: createOptionalTextSchema(BOOKING_LIMITS.noteMax, 'bookingNoteTooLong'),
+  startDate: z.iso.date('startDateRequired'),
+  endDate: z.iso.date('endDateRequired').nullish(),
+  time: z.iso.time({ precision: -1, error: 'timeRequired' }).nullish(),
+  partySize: z.int('partySizeInvalid'),
+  // The limit counts code points, and each can be two UTF-16 units.
+  note: createOptionalTextSchema(BOOKING_LIMITS.noteMax * 2, 'bookingNoteTooLong'),
 });
 
 /** A build without a payment service falls back to the partner link of an `in_app` place. */

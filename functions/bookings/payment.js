@@ -2,17 +2,19 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { currencySchema } from '../domain/amount.js';
 import { getBookingQuote } from '../domain/booking.js';
+import { MODERATION_LIMITS } from '../domain/moderation.js';
 import { toMinorUnits } from '../domain/money.js';
 import { createRefusal } from '../runtime/refusals.js';
 import { bookingRequestSchema, buildBookingFields, readBookablePlace } from './bookingRequest.js';
 import { getAttemptRef, recordCharge, settleAttempt } from './paymentAttempts.js';
 
 const acceptedQuoteSchema = z.object({
-  amount: z.number(),
-  currency: z.string(),
-  refundPercent: z.number(),
-  refundNote: z.string().nullable(),
+  amount: z.number().max(Number.MAX_SAFE_INTEGER),
+  currency: currencySchema,
+  refundPercent: z.int(),
+  refundNote: z.string().max(MODERATION_LIMITS.refundNoteMax).nullable(),
 });
 
 /** Returns the caller's attempt, which is first created from `getFields(transaction)` if it is new. */

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { formatFullDate } from '../../bookings/services/bookingFormatters';
 import { TEST_CARDS } from '../../dev/payments/testCards';
+import { pressButton } from '../support/app/steps';
 import { getPlaceDate } from '../support/bookings/bookingFixtures';
-import {
-  openBookingScreen,
-  openPaymentScreen,
-  payWithCard,
-  pressButton,
-} from '../support/bookings/screenSteps';
+import { openBookingScreen, openPaymentScreen, payWithCard } from '../support/bookings/screenSteps';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TEST_CARDS } from '../../dev/payments/testCards';
+import { fillField, pressButton, pressText } from '../support/app/steps';
 import { getPlaceDate } from '../support/bookings/bookingFixtures';
 import {
   fillCard,
   openBookingScreen,
   openPaymentScreen,
   payWithCard,
-  pressButton,
   selectDate,
   selectTomorrowEvening,
 } from '../support/bookings/screenSteps';
@@ -129,7 +129,7 @@ describe('the request form', () => {
   test('keeps a note after the user leaves', async () => {
     await openBookingScreen();
     await pressButton('Note for the host');
-    await userEvent.paste(screen.getByLabelText('Your note'), 'We bring a bicycle.');
+    await fillField('Your note', 'We bring a bicycle.');
     await pressButton('Done');
 
     await pressButton('Back');
@@ -162,7 +162,7 @@ describe('a partner link', () => {
     await app.setIsOnline(false);
     await app.restart();
 
-    await userEvent.press(await screen.findByText('Profile'));
+    await pressText('Profile');
     await pressButton('My bookings');
 
     expect(await screen.findByText(place.name)).toBeOnTheScreen();

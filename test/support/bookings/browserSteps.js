@@ -1,8 +1,5 @@
+import { getButton, getField } from '../browser/steps.js';
 import { t } from '../browser/translate.js';
-
-export function pressButton(page, translationKey, options) {
-  return page.getByRole('button', { name: t(translationKey, options), exact: true }).click();
-}
 
 /** Taps each of `days` in the month that the calendar shows. */
 export async function selectDays(page, days) {
@@ -16,16 +13,16 @@ export async function selectDays(page, days) {
 
 /** From Place Detail, opens Booking and selects `days` of next month. */
 export async function startBooking(page, days) {
-  await pressButton(page, 'places.book');
-  await pressButton(page, 'bookings.nextMonth');
+  await getButton(page, 'places.book').click();
+  await getButton(page, 'bookings.nextMonth').click();
   await selectDays(page, days);
 }
 
 export async function fillCard(page, cardNumber) {
-  await page.getByLabel(t('payment.cardNumber')).fill(cardNumber);
-  await page.getByLabel(t('payment.expiry')).fill(`12/${new Date().getFullYear() + 3}`);
-  await page.getByLabel(t('payment.securityCode')).fill('123');
-  await page.getByLabel(t('payment.holderName')).fill('Inès Laurent');
+  await getField(page, 'payment.cardNumber').fill(cardNumber);
+  await getField(page, 'payment.expiry').fill(`12/${new Date().getFullYear() + 3}`);
+  await getField(page, 'payment.securityCode').fill('123');
+  await getField(page, 'payment.holderName').fill('Inès Laurent');
 }
 
 export function getPayButton(page) {

@@ -1,16 +1,11 @@
-import { Picker } from '@react-native-picker/picker';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { formatFullDate } from '../../../bookings/services/bookingFormatters';
 import { renderApp } from '../app/renderApp';
+import { fillField, pressButton, selectOption } from '../app/steps';
 import { findDocuments } from '../server/documents';
 import { createUser } from '../server/factories';
 import { getStackContext } from '../server/serverContext';
 import { createBookablePlace, getPlaceDate } from './bookingFixtures';
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 /** Opens Booking for a new user and a new restaurant at 38 EUR a person. */
 export async function openBookingScreen(placeOverrides) {
@@ -33,19 +28,12 @@ export async function selectDate(date) {
   for (let count = 0; count < 2 && !screen.queryByLabelText(label); count += 1) {
     await pressButton('Next month');
   }
-  await userEvent.press(screen.getByLabelText(label));
-}
-
-async function selectTime(time) {
-  const isInSheet = Platform.OS === 'ios';
-  if (isInSheet) await pressButton('Time');
-  await fireEventAsync(screen.UNSAFE_getAllByType(Picker)[0], 'valueChange', time);
-  if (isInSheet) await pressButton('Done');
+  await pressButton(label);
 }
 
 export async function selectTomorrowEvening() {
   await selectDate(getPlaceDate(1));
-  await selectTime('19:30');
+  await selectOption('Time', '19:30');
 }
 
 export async function openPaymentScreen(placeOverrides) {
@@ -56,10 +44,10 @@ export async function openPaymentScreen(placeOverrides) {
 }
 
 export async function fillCard(cardNumber) {
-  await userEvent.paste(await screen.findByLabelText('Card number'), cardNumber);
-  await userEvent.paste(screen.getByLabelText('Expiry date'), `12/${new Date().getFullYear() + 3}`);
-  await userEvent.paste(screen.getByLabelText('Security code'), '123');
-  await userEvent.paste(screen.getByLabelText('Name on card'), 'Inès Laurent');
+  await fillField('Card number', cardNumber);
+  await fillField('Expiry date', `12/${new Date().getFullYear() + 3}`);
+  await fillField('Security code', '123');
+  await fillField('Name on card', 'Inès Laurent');
 }
 
 export async function payWithCard(cardNumber) {
