@@ -25,7 +25,7 @@ const MAX_OFFSET_DEGREES = 0.012;
 const FEATURED_RADIUS_KM = 30;
 
 /** A Park-Miller generator, so that every run yields the same guide. */
-function createRandom() {
+export function createRandom() {
   let state = 20270109;
   const getFraction = () => {
     state = (state * 48271) % 2147483647;
@@ -42,7 +42,7 @@ function createRandom() {
 }
 
 /** Returns real towns, each country's largest first, with more turns for larger countries. */
-function listTowns() {
+export function listTowns() {
   const towns = cities.filter((city) => city.population >= 10_000 && city.featureCode !== 'PPLX');
   return Object.values(groupBy(towns, (town) => town.country))
     .flatMap((countryTowns) =>

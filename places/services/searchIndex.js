@@ -84,7 +84,10 @@ function filterByTerm(tables, matches, term, allowsTypo) {
 
 function filterByTerms(tables, initialMatches, terms, allowsTypo) {
   // The longest term is usually the rarest, so it leaves the fewest entries for the others.
-  const sortedTerms = [...terms].sort((first, second) => second.text.length - first.text.length);
+  const sortedTerms = [...terms].sort(
+    (first, second) =>
+      first.isOptional - second.isOptional || second.text.length - first.text.length,
+  );
   let matches = initialMatches;
   for (const term of sortedTerms) {
     if (matches.length > 0) matches = filterByTerm(tables, matches, term, allowsTypo);

@@ -68,7 +68,6 @@ export function parseTerms(queryText) {
 }
 
 function scoreInfix(field, term) {
-  if (!field.joinedText.includes(term.text)) return 0;
   if (term.isUnspaced) return TERM_SCORES.wordStart;
   if (field.spacedText.includes(term.text)) return TERM_SCORES.infix;
   return term.joinedPattern.test(field.spacedText) ? TERM_SCORES.wordStart : 0;
@@ -78,6 +77,7 @@ function scoreInfix(field, term) {
 export function scoreTerm(field, term) {
   const { spacedText } = field;
   if (term.synonym !== null && spacedText.includes(term.synonym)) return TERM_SCORES.word;
+  if (!field.joinedText.includes(term.text)) return 0;
   if (spacedText.includes(term.wordStart)) {
     return spacedText.includes(term.word) ? TERM_SCORES.word : TERM_SCORES.wordStart;
   }
