@@ -5,10 +5,7 @@ Object.assign(process.env, getStackEnvironment(STACKS.test), {
   EXPO_PUBLIC_USE_RN_FETCH: '1',
 });
 
-const PHONE_TEST_PATTERNS = [
-  '\\.screen\\.test\\.js$',
-  '/test/(acceptance|adapters)/.*\\.test\\.js$',
-];
+const PHONE_TEST_PATTERNS = ['\\.(screen|phone)\\.test\\.js$', '/test/acceptance/.*\\.test\\.js$'];
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -30,7 +27,7 @@ const nodeProject = {
   ...sharedConfig,
   displayName: 'node',
   testRegex: '\\.test\\.js$',
-  testPathIgnorePatterns: PHONE_TEST_PATTERNS,
+  testPathIgnorePatterns: [...PHONE_TEST_PATTERNS, '\\.(ios|android)\\.test\\.js$'],
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -49,7 +46,10 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: null,
-    testRegex: PHONE_TEST_PATTERNS,
+    testRegex: [...PHONE_TEST_PATTERNS, `\\.${platform}\\.test\\.js$`],
+    transform: {
+      '\\.[jt]sx?$': ['<rootDir>/test/support/jest/phoneTransformer.cjs', { platform }],
+    },
     resolver: '<rootDir>/test/support/jest/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/jest/setUpPhone.js'],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],

@@ -1,5 +1,8 @@
-import { STACKS } from '../stack/stacks';
+import { STACKS, defineStack } from '../stack/stacks';
 
-/** The stack that serves this page. */
+const portOffset = Number(window.location.port) - STACKS.dev.ports.preview;
+
+/** The stack that serves this page. Only the test stack's offset can be changed. */
 export const previewStack =
-  Number(window.location.port) === STACKS.test.ports.preview ? STACKS.test : STACKS.dev;
+  Object.values(STACKS).find((stack) => stack.portOffset === portOffset) ??
+  defineStack({ ...STACKS.test, portOffset });

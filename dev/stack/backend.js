@@ -1,4 +1,4 @@
-import { runWithoutTriggers, startEmulators } from './emulators.js';
+import { clearEmulatorData, runWithoutTriggers, startEmulators } from './emulators.js';
 import { LOOPBACK_HOST, getStackEnvironment } from './stacks.js';
 
 /** Starts the fake payment service and the Firebase emulators. */
@@ -11,13 +11,15 @@ export async function startBackend(supervisor, stack, options = {}) {
   await startEmulators(supervisor, stack, options);
 }
 
+/** Replaces all documents and accounts with the seed. */
 export async function seedBackend(supervisor, stack) {
-  const exitStatus = await runWithoutTriggers(stack, () =>
-    supervisor.runCommand({
+  const exitStatus = await runWithoutTriggers(stack, async () => {
+    await clearEmulatorData(stack);
+    return supervisor.runCommand({
       command: process.execPath,
       args: ['dev/seed/index.js'],
       env: getStackEnvironment(stack),
-    }),
-  );
+    });
+  });
   if (exitStatus !== 0) throw new Error(`dev/seed/index.js exited with ${exitStatus}.`);
 }

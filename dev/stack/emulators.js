@@ -21,14 +21,18 @@ function writeEmulatorConfig(stack, listenHost) {
   return configPath;
 }
 
-async function callHub(stack, method, pathname, body = {}) {
-  const response = await fetch(`${getServerUrl(stack, 'hub')}${pathname}`, {
+async function callEmulator(url, method, body = {}) {
+  const response = await fetch(url, {
     method,
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
+    headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+    body: method === 'DELETE' ? undefined : JSON.stringify(body),
   });
   const responseText = await response.text();
-  if (!response.ok) throw new Error(`${pathname} returned ${response.status}: ${responseText}`);
+  if (!response.ok) throw new Error(`${url} returned ${response.status}: ${responseText}`);
+}
+
+function callHub(stack, method, pathname, body) {
+  return callEmulator(`${getServerUrl(stack, 'hub')}${pathname}`, method, body);
 }
 
 async function assertFunctionsLoaded(stack) {
@@ -66,7 +70,16 @@ export function exportEmulatorData(stack, exportDirectory) {
   return callHub(stack, 'POST', '/_admin/export', { path: exportDirectory });
 }
 
-/** Calls writeData() while Firestore and Auth events start no function. */
+export async function clearEmulatorData(stack) {
+  const projectPath = `/emulator/v1/projects/${stack.projectId}`;
+  await callEmulator(
+    `${getServerUrl(stack, 'firestore')}${projectPath}/databases/(default)/documents`,
+    'DELETE',
+  );
+  await callEmulator(`${getServerUrl(stack, 'auth')}${projectPath}/accounts`, 'DELETE');
+}
+
+/** Waits for queued functions, then calls writeData() while Firestore and Auth events start no function. */
 export async function runWithoutTriggers(stack, writeData) {
   await callHub(stack, 'PUT', '/functions/disableBackgroundTriggers');
   try {

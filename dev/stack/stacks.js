@@ -3,7 +3,7 @@ import firebaseConfig from '../../firebase.dev.json' with { type: 'json' };
 export const LOOPBACK_HOST = '127.0.0.1';
 export const FUNCTIONS_REGION = 'us-central1';
 
-function defineStack({ name, projectId, portOffset }) {
+export function defineStack({ name, projectId, portOffset }) {
   const { auth, firestore, functions, hub } = firebaseConfig.emulators;
   return {
     name,
@@ -27,7 +27,11 @@ function defineStack({ name, projectId, portOffset }) {
 /** A stack is one set of local servers. Each has its own ports, so they can run at the same time. */
 export const STACKS = {
   dev: defineStack({ name: 'dev', projectId: 'demo-wendwell', portOffset: 0 }),
-  test: defineStack({ name: 'test', projectId: 'demo-wendwell-test', portOffset: 10000 }),
+  test: defineStack({
+    name: 'test',
+    projectId: 'demo-wendwell-test',
+    portOffset: Number(process.env.TEST_PORT_OFFSET ?? 10000),
+  }),
   bench: defineStack({ name: 'bench', projectId: 'demo-wendwell-bench', portOffset: 20000 }),
 };
 

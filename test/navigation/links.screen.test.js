@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../support/app/createFakeDevice';
 import { renderApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/steps';
 import { createPlace } from '../support/server/factories';
 import { createIsolatedContext } from '../support/server/serverContext';
 
@@ -33,7 +34,7 @@ describe.each(Object.entries(START_MODES))('from a %s start', (_mode, openLink) 
     await openLink(`wendwell://places/${places.homestay.id}`);
     expect(await screen.findByText(places.homestay.description)).toBeVisible();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByLabelText('Explore')).toBeVisible();
   });
@@ -88,4 +89,14 @@ test('an App Intent closes the open screen to show Explore', async () => {
   await act(async () => listener('wendwell://explore?category=restaurant&locationQuery=Porto'));
 
   expect(await screen.findByText('1 place near Porto')).toBeVisible();
+});
+
+test("the no-location widget's link leads to a preview that asks for the location", async () => {
+  const { location } = await renderApp({ projectId, initialUrl: 'wendwell://widgets' });
+  await screen.findByText('Turn on location');
+  expect(location.requestPermission).not.toHaveBeenCalled();
+
+  await pressButton('Enable');
+
+  expect(await screen.findByText('Ubud Homestay')).toBeVisible();
 });

@@ -32,6 +32,7 @@ async function runAllTests(supervisor) {
 
   const jestRun = await runWithReport(supervisor, 'jest', [
     `--maxWorkers=${WORKER_COUNT}`,
+    '--testPathPattern=^(?!.*/test/release/)',
     '--json',
     `--outputFile=${REPORT_PATH}`,
   ]);

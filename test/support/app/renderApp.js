@@ -1,5 +1,5 @@
-import { act, configure, renderAsync, screen } from '@testing-library/react-native';
-import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { inMemoryPersistence, signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import App from '../../../App';
 import { connectToStack } from '../../../dev/connectToStack';
@@ -7,8 +7,6 @@ import { createPushFake } from '../../../dev/push-fake';
 import { STACKS } from '../../../dev/stack/stacks';
 import { createFakeDevice } from './createFakeDevice';
 import { openLink, prepareLaunch, setAppState } from './systemEvents';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 let currentNetwork = null;
 const nodeFetch = global.fetch;
@@ -55,8 +53,11 @@ export async function renderApp({
   const pushGateway = createPushFake({ stack, firebaseClient, storage: device.storage });
   const dependencies = { config, firebaseClient, pushGateway, ...device };
 
+  const signIn = ({ email, password }) =>
+    signInWithEmailAndPassword(firebaseClient.auth, email, password);
+
   currentNetwork = null;
-  if (user) await signInWithEmailAndPassword(firebaseClient.auth, user.email, user.password);
+  if (user) await signIn(user);
   currentNetwork = device.network;
   await launchApp(dependencies, initialUrl);
 
@@ -65,6 +66,8 @@ export async function renderApp({
     device,
     openLink,
     setAppState,
+    signIn: (nextUser) => act(() => signIn(nextUser)),
+    signOut: () => act(() => signOut(firebaseClient.auth)),
     close: () => screen.unmountAsync(),
 
     /** Closes and launches the app, keeping its session, storage and files. */

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 /** Makes the preset's mock of `target.addEventListener` work, and returns a function that emits. */
@@ -26,6 +26,9 @@ export function openLink(url) {
 }
 
 export function prepareLaunch(initialUrl = null) {
+  // Real responses arrive at any time, so React must not expect every update inside act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  configure({ asyncUtilTimeout: 30_000 });
   AppState.currentState = 'active';
   Linking.getInitialURL.mockResolvedValue(initialUrl);
 }

@@ -6,6 +6,10 @@ export const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots', l
 
 const TRANSITION_DURATION_MS = 300;
 
+function waitForNextPaint() {
+  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+}
+
 function areMapsAndImagesLoaded() {
   const isOnScreen = (element) => {
     const { top, bottom, left, right } = element.getBoundingClientRect();
@@ -20,6 +24,7 @@ function areMapsAndImagesLoaded() {
 export async function captureScreen(page, name) {
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(waitForNextPaint);
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     await page.waitForFunction(areMapsAndImagesLoaded);
     const fileName = `${name}-${page.viewportSize().width}-${colorScheme}.png`;

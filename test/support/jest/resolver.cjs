@@ -5,7 +5,9 @@ const NODE_PACKAGE_PATTERN =
   /(^|\/node_modules\/)(@?firebase|@google-cloud|google-|@grpc|gaxios|jose|jwks-rsa|sharp|uuid)/;
 
 module.exports = function resolveModule(request, options) {
-  if (NODE_PACKAGE_PATTERN.test(request) || NODE_PACKAGE_PATTERN.test(options.basedir)) {
+  const isNodePackage = [request, options.basedir].some((path) => NODE_PACKAGE_PATTERN.test(path));
+  // Auth's React Native build runs in Node too, and only it has getReactNativePersistence.
+  if (isNodePackage && request !== '@firebase/auth') {
     return options.defaultResolver(request, {
       ...options,
       conditions: ['node', 'require', 'default'],
