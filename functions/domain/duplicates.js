@@ -5,7 +5,10 @@ import { getWords, isUnspacedScript } from './text.js';
 export const DUPLICATE_RADIUS_KM = 0.05;
 
 const MIN_TYPO_WORD_LENGTH = 4;
+const MIN_TYPO_NAME_LENGTH = 8;
 const MIN_CONTAINED_NAME_LENGTH = 3;
+/** Many neighbours of these types have the town in their names. */
+const COMMON_PLACE_TYPES = ['lodging', 'restaurant', 'bar', 'museum'];
 
 /** An edit is one substituted, inserted or deleted character, or two transposed ones. */
 function isWithinOneEdit(firstWord, secondWord) {
@@ -52,7 +55,9 @@ function parseName(name, townWords) {
     placeTypes: words.flatMap((word) => PLACE_TYPES_BY_WORD.get(word) ?? []),
     keywords: words.filter(
       (word) =>
-        !PLACE_TYPES_BY_WORD.has(word) && !FILLER_WORDS.has(word) && !townWords.includes(word),
+        !PLACE_TYPES_BY_WORD.has(word) &&
+        !FILLER_WORDS.has(word) &&
+        !containsAllWords(townWords, [word]),
     ),
   };
 }
@@ -65,11 +70,30 @@ function haveCompatibleTypes(firstName, secondName) {
   );
 }
 
+/** `name` has only a town and a type, like "Ubud Hotel" or "The Grill". */
+function isGenericVariantOf(name, fullName) {
+  const isSpecific =
+    name.words.length > 1 && !name.placeTypes.some((type) => COMMON_PLACE_TYPES.includes(type));
+  return (
+    name.words.length > 0 &&
+    containsAllWords(fullName.searchableWords, name.words) &&
+    (isSpecific || fullName.keywords.length === 0)
+  );
+}
+
+/** Allows one typo anywhere in a long name, unless a lone letter may tell "Hall A" from "Hall B". */
+function haveSameSpelling(firstName, secondName) {
+  const allowsTypo = [firstName, secondName].every(
+    (name) => name.joinedText.length >= MIN_TYPO_NAME_LENGTH && name.words.at(-1)?.length > 1,
+  );
+  return allowsTypo
+    ? areSimilarWords(firstName.joinedText, secondName.joinedText)
+    : firstName.joinedText === secondName.joinedText;
+}
+
 /** Returns whether `name` could be a shortened or reordered `fullName`. */
 function isVariantOf(name, fullName) {
-  if (name.keywords.length === 0) {
-    return name.words.length > 1 && containsAllWords(fullName.searchableWords, name.words);
-  }
+  if (name.keywords.length === 0) return isGenericVariantOf(name, fullName);
   return (
     containsAllWords(fullName.searchableWords, name.keywords) &&
     (name.keywords.length > 1 || haveCompatibleTypes(name, fullName))
@@ -86,7 +110,7 @@ function haveSimilarNames(firstPlace, secondPlace) {
   const firstName = parseName(separateElisions(firstPlace.name), townWords);
   const secondName = parseName(separateElisions(secondPlace.name), townWords);
   return (
-    firstName.joinedText === secondName.joinedText ||
+    haveSameSpelling(firstName, secondName) ||
     isVariantOf(firstName, secondName) ||
     isVariantOf(secondName, firstName)
   );
