@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { LOGINS } from './logins.js';
 import { seedBackend, startBackend } from './stack/backend.js';
 import { exportEmulatorData } from './stack/emulators.js';
 import { startPhoneBundler, startPreview } from './stack/metro.js';
@@ -10,6 +11,7 @@ import { OUTPUT_DIRECTORY } from './stack/paths.js';
 import { assertPrerequisites } from './stack/prerequisites.js';
 import { runStack } from './stack/runStack.js';
 import { STACKS, getServerUrl } from './stack/stacks.js';
+import { watchFunctions } from './stack/watchFunctions.js';
 
 const USAGE = `Usage: npm run dev [-- OPTIONS]
 
@@ -37,6 +39,13 @@ function findLanHost() {
   return address.address;
 }
 
+function formatLogins() {
+  const lines = Object.values(LOGINS).map(
+    ({ email, password, description }) => `  ${email.padEnd(26)}${password}   ${description}\n`,
+  );
+  return `\nTest logins (test cards are in dev/payments/testCards.js):\n${lines.join('')}`;
+}
+
 function printInstructions({ lanHost, isEmpty }) {
   const metroUrl = getServerUrl({ ...stack, host: lanHost ?? stack.host }, 'metro');
   console.log(`
@@ -44,9 +53,8 @@ Wendwell is running.
 
   Browser preview     ${getServerUrl(stack, 'preview')}
   Development build   ${metroUrl}${lanHost ? '' : '  (for a phone: npm run dev -- --lan)'}
-  Test logins         ${isEmpty ? 'none; create an account in the app' : 'dev/logins.js'}
   Data                ${isEmpty ? 'empty, and discarded on exit' : 'saved in .output/dev/data on exit'}
-
+${isEmpty ? '' : formatLogins()}
 Press Ctrl-C to stop.
 `);
 }
@@ -84,6 +92,7 @@ async function serveApp(supervisor) {
   ]);
   printInstructions({ lanHost, isEmpty: options.empty });
   supervisor.forwardServerOutput();
+  watchFunctions(supervisor.signal);
   await once(supervisor.signal, 'abort');
 }
 

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { toPermission } from '../permissions';
 import { createTokenRegistry } from './createTokenRegistry';
 
@@ -8,8 +8,9 @@ function toMessage(notification, wasTapped) {
   return { title, body, data: data ?? {}, wasTapped };
 }
 
-/** Android shows no permission dialog before a channel exists. On iOS this does nothing. */
+/** Android shows no permission dialog before a channel exists. */
 async function createChannels(namesByChannelId) {
+  if (Platform.OS !== 'android') return;
   for (const [channelId, name] of Object.entries(namesByChannelId)) {
     const importance = Notifications.AndroidImportance.DEFAULT;
     await Notifications.setNotificationChannelAsync(channelId, { name, importance });

@@ -1,27 +1,11 @@
-import {
-  AccessoryWidgetBackground,
-  Circle,
-  HStack,
-  Image,
-  Spacer,
-  Text,
-  VStack,
-  ZStack,
-} from '@expo/ui/swift-ui';
-import {
-  containerBackground,
-  font,
-  foregroundStyle,
-  frame,
-  lineLimit,
-  minimumScaleFactor,
-  opacity,
-  widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
+// The widget runtime provides the views and modifiers of @expo/ui/swift-ui as globals.
+/* global AccessoryWidgetBackground, Circle, HStack, Spacer, VStack, ZStack */
+/* global containerBackground, font, foregroundStyle, frame, lineLimit, minimumScaleFactor, opacity, widgetURL */
+/* eslint react/jsx-no-undef: ['error', { allowGlobals: true }] */
 
 /**
  * The layout of both widgets in every family. The 'widget' directive turns this function into a string
- * that the widget extension evaluates, so it can use nothing from module scope but the imports above.
+ * that the widget extension evaluates, so it can use nothing from module scope.
  */
 export default function IosPlaceWidget(props, environment) {
   'widget';

@@ -6,6 +6,12 @@ import { AppRegistry, Platform } from 'react-native';
 import { prepareLaunch } from '../support/app/systemEvents';
 import { WIDGET_PLACES } from '../support/widgetFixtures';
 
+// The library's mock of its native module answers every call with undefined.
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
+
 const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-production',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'key',

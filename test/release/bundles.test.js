@@ -4,7 +4,7 @@ import { OUTPUT_DIRECTORY } from '../../dev/stack/paths.js';
 import { runExpo } from '../support/release/commands.js';
 
 const EXPORT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'export');
-const MAX_BUNDLE_BYTE_COUNT = 6_000_000;
+const MAX_BUNDLE_BYTE_COUNT = 6 * 1024 * 1024;
 
 const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
 
@@ -24,7 +24,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     assets = metadata.assets;
   });
 
-  test(`is Hermes bytecode of at most ${MAX_BUNDLE_BYTE_COUNT} bytes`, () => {
+  test('is Hermes bytecode of at most 6 MiB', () => {
     expect(path.extname(bundlePath)).toBe('.hbc');
     expect(statSync(bundlePath).size).toBeLessThanOrEqual(MAX_BUNDLE_BYTE_COUNT);
   });

@@ -103,6 +103,7 @@ body > div[style*='safe-area-inset'] {
   height: 44px;
   border: 0;
   border-radius: 12px;
+  background: light-dark(#e9eae6, #414553);
   font: inherit;
   font-weight: 600;
 }
