@@ -4,18 +4,16 @@ import Chip from '../../common/components/Chip';
 import ChipRow from '../../common/components/ChipRow';
 import Screen from '../../common/components/Screen';
 import { formatNumber } from '../../common/translations/formatters';
-import BookingsTab from '../components/BookingsTab';
 import DonationsTab from '../components/DonationsTab';
-import PendingTab from '../components/PendingTab';
 import PlacesTab from '../components/PlacesTab';
-import ReportsTab from '../components/ReportsTab';
+import QueueTab from '../components/QueueTab';
 import TeamTab from '../components/TeamTab';
 import { useQueueCounts } from '../hooks/useModerationQueries';
 
 const TABS = {
-  pending: PendingTab,
-  reports: ReportsTab,
-  bookings: BookingsTab,
+  pending: QueueTab,
+  reports: QueueTab,
+  bookings: QueueTab,
   places: PlacesTab,
   donations: DonationsTab,
   team: TeamTab,
@@ -49,7 +47,7 @@ export default function ModerationScreen() {
           );
         })}
       </ChipRow>
-      <SelectedTab />
+      <SelectedTab key={selectedTab} name={selectedTab} />
     </Screen>
   );
 }

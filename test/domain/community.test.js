@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { summarizeDonations } from '../../functions/domain/donation.js';
 import {
   createInviteCode,

@@ -1,5 +1,7 @@
 import { handleFavouriteWritten } from '../../functions/favourites/favouriteTrigger.js';
 import { handleAccountDeleted } from '../../functions/users/accountDeletion.js';
+import { createPaidBooking } from '../support/bookings/bookingFixtures.js';
+import { createPaymentContext } from '../support/bookings/paymentContext.js';
 import { callHandler } from '../support/server/callHandler.js';
 import { findDocuments, readDocument, searchDatabase } from '../support/server/documents.js';
 import {
@@ -14,10 +16,9 @@ import {
   createVoter,
 } from '../support/server/factories.js';
 import { callWithPlaceTrigger } from '../support/server/placeEvents.js';
-import { createIsolatedContext } from '../support/server/serverContext.js';
 
-const context = createIsolatedContext();
 const places = {};
+let context;
 let user;
 let friend;
 let pathsBeforeDeletion;
@@ -71,6 +72,7 @@ async function createContributions() {
 }
 
 beforeAll(async () => {
+  context = await createPaymentContext();
   friend = await createModerator(context);
   user = { ...(await createVoter(context)), role: 'moderator' };
   await callHandler(context, friend, 'setModeratorRole', { email: user.email, isModerator: true });
@@ -78,18 +80,21 @@ beforeAll(async () => {
   await context.firestore.doc(`users/${user.id}`).update({ avatarUrl: user.avatarUrl });
   await createRelations();
   await createContributions();
+  await createPaidBooking(context, { user, request: { note: `Write to ${user.email}` } });
   pathsBeforeDeletion = await findUserPaths();
 
   // Twice, because the event is delivered at least once.
   await handleAccountDeleted(context, { uid: user.id });
   await handleAccountDeleted(context, { uid: user.id });
 });
+afterAll(() => context.paymentService.stop());
 
 test('the set-up covers every collection that can name a user', () => {
   const collectionIds = new Set(pathsBeforeDeletion.map((path) => path.split('/').at(-2)));
   expect([...collectionIds].sort()).toEqual([
     'auditLog',
     'blocks',
+    'bookings',
     'dailyQuotas',
     'deviceTokens',
     'favourites',
@@ -98,6 +103,7 @@ test('the set-up covers every collection that can name a user', () => {
     'inviteAcceptances',
     'invites',
     'notifications',
+    'paymentAttempts',
     'photos',
     'places',
     'reports',

@@ -83,16 +83,16 @@ export const MEMBER_WRITES = {
       verify: () => expectCount('follows', { followerId: user.id }, 1),
     };
   },
-  async castVote() {
-    const { id: placeId } = await createPlace(context, { status: 'pending' });
+  async castVote(_user, createQueuedPlace) {
+    const { id: placeId } = await createQueuedPlace();
     return {
       send: ({ firebaseClient }) =>
         castVote(firebaseClient, { placeId, decision: 'reject', reason: 'Closed.' }),
       verify: () => expectDocument(`reviewQueue/${placeId}`, { rejectionCount: 1, voteCount: 1 }),
     };
   },
-  async sendReport(user) {
-    const { id: placeId } = await createPlace(context);
+  async sendReport(user, createQueuedPlace) {
+    const { id: placeId } = await createQueuedPlace({ status: 'published' });
     const report = { reporterId: user.id, placeId, reason: 'closed', comment: null };
     return {
       send: ({ firebaseClient }) => sendReport(firebaseClient, report),

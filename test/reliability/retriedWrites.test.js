@@ -3,6 +3,7 @@ import { STACKS } from '../../dev/stack/stacks.js';
 import { createServiceDependencies } from '../support/app/createServiceDependencies.js';
 import { FAULTS, startFaultProxy } from '../support/network/faultProxy.js';
 import { createModerator } from '../support/server/factories.js';
+import { createQueueFixture } from '../support/server/queueFactories.js';
 import { getStackContext } from '../support/server/serverContext.js';
 import { MEMBER_WRITES } from './memberWrites.js';
 import { MODERATOR_WRITES } from './moderatorWrites.js';
@@ -14,6 +15,9 @@ const WRITES = { ...MEMBER_WRITES, ...MODERATOR_WRITES };
 
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 
+const { createQueuedPlace, deleteQueuedPlaces } = createQueueFixture(getStackContext());
+afterEach(deleteQueuedPlaces);
+
 let proxy;
 beforeAll(async () => {
   proxy = await startFaultProxy(STACKS.test);
@@ -23,7 +27,7 @@ afterAll(() => proxy.close());
 async function prepareWrite(writeName) {
   const user = await createModerator(getStackContext(), { publishedPlaceCount: 5 });
   const dependencies = await createServiceDependencies({ user, stack: proxy.stack });
-  const { send, verify } = await WRITES[writeName](user);
+  const { send, verify } = await WRITES[writeName](user, createQueuedPlace);
   return { sendWrite: () => send(dependencies), verify };
 }
 

@@ -1,11 +1,12 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { pressButton } from './steps';
 import { createModerator } from '../server/factories';
 import { getStackContext } from '../server/serverContext';
 import { renderApp } from './renderApp';
 
+// On a busy machine userEvent.press can last 500 ms, which a tab takes for a long press.
 export async function openTab(label) {
-  await userEvent.press(await screen.findByLabelText(new RegExp(`^${label}(,|$)`)));
+  await fireEventAsync.press(await screen.findByLabelText(new RegExp(`^${label}(,|$)`)));
 }
 
 export async function openVotingQueue(voter) {
@@ -31,7 +32,7 @@ export async function openModeration(tabLabel) {
   const app = await renderApp({ user: moderator });
   await openTab('Profile');
   await pressButton('Moderation');
-  await userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${tabLabel}`) }));
+  await fireEventAsync.press(await screen.findByRole('tab', { name: new RegExp(`^${tabLabel}`) }));
   return { app, moderator };
 }
 
@@ -42,7 +43,7 @@ export async function findQueueCard(place) {
 
 export async function pressCardButton(place, name) {
   const card = await findQueueCard(place);
-  await userEvent.press(await card.findByRole('button', { name }));
+  await fireEventAsync.press(await card.findByRole('button', { name }));
 }
 
 export function waitForRemoval(text) {
