@@ -1,5 +1,7 @@
 import { handleFavouriteWritten } from '../../functions/favourites/favouriteTrigger.js';
 import { handlePlaceWritten } from '../../functions/places/placeTrigger.js';
+import { createPaidBooking } from '../support/bookings/bookingFixtures.js';
+import { setUpPaymentTests } from '../support/bookings/setUpPaymentTests.js';
 import { callHandler } from '../support/server/callHandler.js';
 import { findDocuments, readDocument, searchDatabase } from '../support/server/documents.js';
 import {
@@ -7,6 +9,7 @@ import {
   createFavourite,
   createFollow,
   createId,
+  createModerator,
   createPhoto,
   createPlace,
   createUser,
@@ -71,6 +74,21 @@ test('a place that is created as published notifies nobody', async () => {
   const place = await createPlace(context, { submittedBy: user.id });
   await handlePlaceWritten(context, { id: place.id, after: place });
   expect(await findDocuments(context, 'notifications')).toEqual([]);
+});
+
+describe('unpublishing', () => {
+  const paymentContext = setUpPaymentTests();
+
+  test('declines the place’s open booking requests', async () => {
+    const { place, bookingId } = await createPaidBooking(paymentContext);
+    const moderator = await createModerator(paymentContext);
+    await callWithPlaceTrigger(paymentContext, moderator, 'moderatePlace', {
+      placeId: place.id,
+      action: 'unpublish',
+      reason: 'Closed.',
+    });
+    expect((await readDocument(paymentContext, `bookings/${bookingId}`)).status).toBe('declined');
+  });
 });
 
 describe('withdrawPlace', () => {
