@@ -1,7 +1,6 @@
 import { documentIdSchema } from '@wendwell/functions/domain/documentId';
 import {
   filterWithinRadius,
-  getDistanceKm,
   getGeohashRanges,
   sortByDistance,
 } from '@wendwell/functions/domain/geo';
@@ -95,9 +94,12 @@ export async function prefetchNearestPlaces({ firebaseClient, storage }, summari
     storage,
     nearestSummaries.map(({ id }) => id),
   );
-  if (stalePlaceIds.length === 0) return;
+  const staleSummaries = nearestSummaries.filter(({ id }) => stalePlaceIds.includes(id));
 
-  const radiusKm = getDistanceKm(center, nearestSummaries.at(-1));
-  const places = await queryPlacesWithinRadius(firebaseClient, center, radiusKm);
-  await Promise.all(places.map((place) => cachePlace(storage, place)));
+  // One range for each place, because the ranges of a circle around `center` can cover a whole city.
+  const geohashes = [...new Set(staleSummaries.map(getGeohash))];
+  const placesByRange = await Promise.all(
+    geohashes.map((geohash) => queryGeohashRange(firebaseClient, [geohash, geohash])),
+  );
+  await Promise.all(placesByRange.flat().map((place) => cachePlace(storage, place)));
 }
