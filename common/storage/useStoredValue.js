@@ -13,7 +13,12 @@ export function useStoredValue(storageKey) {
 
   const { data: value } = useQuery({
     queryKey: ['storedValue', storageKey],
-    queryFn: () => readJson(storage, storageKey),
+    queryFn: async ({ queryKey }) => {
+      const storedValue = await readJson(storage, storageKey);
+      // A value that was set during the read is newer.
+      const newerValue = queryClient.getQueryData(queryKey);
+      return newerValue === undefined ? storedValue : newerValue;
+    },
     staleTime: Infinity,
   });
 
