@@ -35,7 +35,6 @@ export default function QueryList({
       onEndReached={handleEndReached}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={

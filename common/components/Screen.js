@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/theme';
@@ -26,7 +27,12 @@ export default function Screen({
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    // ScreenScrollView and ScreenFooter avoid the keyboard by themselves.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isScrollable && !footer}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {title !== undefined && (
         <ScreenHeader title={title} variant={headerVariant} right={headerRight} />
       )}
@@ -46,7 +52,7 @@ export default function Screen({
           {footer}
         </ScreenFooter>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

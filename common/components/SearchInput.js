@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { fontFamilies, radii, sizes, spacing } from '../theme/theme';
-import { useTheme } from '../theme/useTheme';
+import { useInputColors } from '../forms/useInputColors';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -12,7 +12,7 @@ const MAX_QUERY_LENGTH = 120;
 export default function SearchInput({ value, onChangeText, placeholder, style, ...inputProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -26,8 +26,7 @@ export default function SearchInput({ value, onChangeText, placeholder, style, .
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholder={placeholder}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
+        {...inputColors}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"

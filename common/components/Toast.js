@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -15,7 +15,10 @@ export default function Toast({ message, icon = 'checkmark-circle', actionLabel,
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View role="status" entering={FadeInDown.duration(180)} style={styles.toast}>
         <Icon name={icon} color="background" />
         <AppText variant="label" color="background" style={styles.message}>
@@ -25,7 +28,7 @@ export default function Toast({ message, icon = 'checkmark-circle', actionLabel,
           <TextButton label={actionLabel} variant="row" color="background" onPress={onAction} />
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import Toast from './Toast';
 
 const TOAST_DURATION_MS = 5_000;
@@ -13,10 +13,10 @@ export function useShowToast() {
 
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timerId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timerId);
   }, [toast]);

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme/theme';
 
 /** The frame of a form control: `label` and `labelAccessory` above, `error` or `hint` below. */
 export default function Field({ ref, label, labelAccessory, hint, error, style, children }) {
+  useAnnouncement(error);
+
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {Boolean(label) && (
@@ -17,7 +20,7 @@ export default function Field({ ref, label, labelAccessory, hint, error, style, 
       )}
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" style={styles.errorRow}>
+        <View role="alert" style={styles.errorRow}>
           <Icon name="alert-circle" size={16} color="danger" style={styles.errorIcon} />
           <AppText variant="secondary" color="danger" style={styles.text}>
             {error}

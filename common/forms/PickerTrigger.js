@@ -71,5 +71,6 @@ export default function PickerTrigger({ label, placeholder, options, value, onCh
 }
 
 const styles = StyleSheet.create({
-  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 });

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import AppText from '../components/AppText';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { fontFamilies, sizes, spacing } from '../theme/theme';
-import { useTheme } from '../theme/useTheme';
+import { useInputColors } from './useInputColors';
 import Field from './Field';
 import { useInputStyles } from './useInputStyles';
 
@@ -25,7 +25,7 @@ export default function TextField({
 }) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
-  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -48,8 +48,7 @@ export default function TextField({
           value={value}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          {...inputColors}
           maxFontSizeMultiplier={2}
           style={[
             inputStyles.box,

@@ -5,6 +5,7 @@ const sharedColors = {
   onPhoto: '#FFFFFF',
   photoOverlay: 'rgba(0, 0, 0, 0.6)',
   photoBackdrop: '#000000',
+  textSelection: 'rgba(76, 199, 110, 0.35)',
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 

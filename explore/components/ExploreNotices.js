@@ -11,8 +11,8 @@ import { usePlaceSummariesQuery } from '../../places/hooks/usePlaceIndex';
 export default function ExploreNotices({
   hasMapMoved,
   onSearchArea,
-  unknownLocationQuery,
-  onDismissUnknownLocation,
+  failureMessage,
+  onDismissFailure,
 }) {
   const { t } = useTranslation();
   const { error } = usePlaceSummariesQuery();
@@ -29,14 +29,13 @@ export default function ExploreNotices({
           onPress={onSearchArea}
         />
       )}
-      {unknownLocationQuery !== null && (
+      {failureMessage !== null && (
         <Banner
           icon="help"
           tone="warning"
-          title={t('places.locationNotFound', { query: unknownLocationQuery })}
-          message={t('explore.unknownTownHint')}
+          title={failureMessage}
           actionLabel={t('common.close')}
-          onAction={onDismissUnknownLocation}
+          onAction={onDismissFailure}
           style={styles.banner}
         />
       )}

@@ -7,7 +7,6 @@ import Card from '../../common/components/Card';
 import ListRow from '../../common/components/ListRow';
 import ProgressBar from '../../common/components/ProgressBar';
 import { getErrorReason } from '../../common/firebase/errors';
-import { useTheme } from '../../common/theme/useTheme';
 import { formatByteCount, formatDate, joinDetails } from '../../common/translations/formatters';
 import { getErrorMessage } from '../../common/translations/getErrorMessage';
 import { useOfflineAreas } from '../hooks/useOfflineAreas';
@@ -62,7 +61,6 @@ function DownloadControls({ areaId, progress }) {
 
 function IdleControls({ area, error, onDelete }) {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
   const downloadArea = useOfflineAreas((state) => state.downloadArea);
 
   return (
@@ -85,7 +83,7 @@ function IdleControls({ area, error, onDelete }) {
           label={area.savedAt ? t('offlineAreas.update') : t('offlineAreas.resume')}
           variant="secondary"
           size="compact"
-          onPress={() => downloadArea(area.id, colorScheme)}
+          onPress={() => downloadArea(area.id)}
         />
       </ButtonRow>
     </>

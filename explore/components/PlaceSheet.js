@@ -1,16 +1,14 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
 import ListSeparator from '../../common/components/ListSeparator';
 import { createThemedStyles } from '../../common/theme/createThemedStyles';
 import { radii, spacing } from '../../common/theme/theme';
 import PlaceRow from '../../places/components/PlaceRow';
-import { usePlaceIndex } from '../../places/hooks/usePlaceIndex';
 import SheetHeader from './SheetHeader';
 
 /** The list over the map. `sheet` is from useSheetLayout and `list` from useAreaList. */
 export default function PlaceSheet({ sheet, list, headerAction, banner, emptyState }) {
   const styles = useStyles();
-  const refresh = useMutation({ mutationFn: usePlaceIndex((index) => index.sync) });
   const hasPlaces = list.places.length > 0;
 
   return (
@@ -22,9 +20,8 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
       onChange={sheet.setSnapIndex}
       topInset={sheet.mapPadding.top}
       enableDynamicSizing={false}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       {hasPlaces && (
         <SheetHeader
@@ -43,8 +40,6 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
         renderItem={({ item }) => <PlaceRow place={item} userPosition={list.origin} />}
         initialNumToRender={7}
         windowSize={5}
-        refreshing={refresh.isPending}
-        onRefresh={refresh.mutate}
         contentContainerStyle={[styles.content, !hasPlaces && styles.emptyContent]}
         ItemSeparatorComponent={ListSeparator}
         ListHeaderComponent={hasPlaces ? banner : null}
@@ -55,14 +50,34 @@ export default function PlaceSheet({ sheet, list, headerAction, banner, emptySta
   );
 }
 
+// The library's own background and handle have English accessibility labels.
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   background: {
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handleIndicator: { width: 40, height: 5, backgroundColor: colors.borderStrong },
+  handle: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handleIndicator: {
+    width: 40,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
   content: { paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: spacing.lg },
   emptyContent: { gap: spacing.lg, paddingTop: spacing.sm },
 }));

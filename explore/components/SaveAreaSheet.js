@@ -13,7 +13,6 @@ import { useIsOnline } from '../../common/connectivity/useIsOnline';
 import { useDependencies } from '../../common/dependencies';
 import { OFFLINE_ERROR } from '../../common/firebase/errors';
 import { useRecordUsage } from '../../common/hooks/useRecordUsage';
-import { useTheme } from '../../common/theme/useTheme';
 import { formatByteCount, formatCountry, joinDetails } from '../../common/translations/formatters';
 import { usePlaceIndex } from '../../places/hooks/usePlaceIndex';
 import { useOfflineAreas } from '../hooks/useOfflineAreas';
@@ -49,7 +48,6 @@ export default function SaveAreaSheet({ area, onClose }) {
 
 function AreaOffer({ areaId, area, plan, onClose }) {
   const { t } = useTranslation();
-  const { colorScheme } = useTheme();
   const { map } = useDependencies();
   const ownerId = useUserId();
   const isOnline = useIsOnline();
@@ -75,7 +73,7 @@ function AreaOffer({ areaId, area, plan, onClose }) {
 
   function handleDownload() {
     recordUsage('areaSaved');
-    addArea({ ...area, id: areaId, name, ownerId }, colorScheme);
+    addArea({ ...area, id: areaId, name, ownerId });
   }
 
   return (

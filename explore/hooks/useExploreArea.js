@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDependencies } from '../../common/dependencies';
 import { saveLastViewport } from '../../places/hooks/useLastViewport';
-import { usePlaceIndex } from '../../places/hooks/usePlaceIndex';
 import { prefetchNearestPlaces } from '../../places/services/placeService';
 import { getBoundsArea, getNearbyBounds, getViewportArea } from '../services/exploreArea';
 
@@ -10,9 +9,8 @@ import { getBoundsArea, getNearbyBounds, getViewportArea } from '../services/exp
  * `hasMapMoved` is true until `searchVisibleArea` is called. `isAreaChosen` is false until either
  * the user or the app has left `initialViewport`.
  */
-export function useExploreArea(mapRef, { initialViewport, onAreaChosen }) {
+export function useExploreArea(mapRef, { summaries, initialViewport, onAreaChosen }) {
   const dependencies = useDependencies();
-  const summaries = usePlaceIndex((index) => index.summaries);
   const [area, setArea] = useState(() => getViewportArea(initialViewport));
   const [movedArea, setMovedArea] = useState(null);
   const [isAreaChosen, setIsAreaChosen] = useState(false);

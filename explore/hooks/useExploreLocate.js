@@ -6,7 +6,7 @@ import { usePlaceSummariesQuery } from '../../places/hooks/usePlaceIndex';
 import { useLocateUser, useUserLocation } from '../../places/hooks/useUserLocation';
 
 /**
- * `locate` asks for the position and centres the map on it. When the permission was granted
+ * `centerOnUser` asks for the position and centres the map on it. When the permission was granted
  * earlier, the map also starts there, unless an area has been chosen in the meantime.
  */
 export function useExploreLocate({ isAreaChosen, showNearby }) {
@@ -36,12 +36,12 @@ export function useExploreLocate({ isAreaChosen, showNearby }) {
     });
   }
 
-  function locate() {
+  function centerOnUser() {
     locateUser.mutate(undefined, {
       onSuccess: handleLocated,
       onError: () => showToast({ icon: 'alert-circle', message: t('explore.positionUnavailable') }),
     });
   }
 
-  return { locate, isLocating: locateUser.isPending };
+  return { centerOnUser, isLocating: locateUser.isPending };
 }

@@ -4,12 +4,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDependencies } from '../../common/dependencies';
 import { usePlaceSummariesQuery } from '../../places/hooks/usePlaceIndex';
 import { findLocationBounds } from '../../places/services/locationSearch';
+import { getLookupFailureMessage } from '../../places/services/placeFormatters';
 
 /**
  * Moves the map to the target in the route's params, once: `bounds` from Search, or `locationQuery`
- * or `nearby` from a link. `unknownLocationQuery` is the last `locationQuery` if nothing matched it.
+ * or `nearby` from a link. `failureMessage` says why the last `locationQuery` could not be shown.
  */
-export function useExploreTarget({ bounds, locationQuery, nearby }, { showBounds, locate }) {
+export function useExploreTarget({ bounds, locationQuery, nearby }, { showBounds, centerOnUser }) {
   const navigation = useNavigation();
   const { geocoder } = useDependencies();
   const { data: summaries = [], isPending: isIndexPending } = usePlaceSummariesQuery();
@@ -26,7 +27,7 @@ export function useExploreTarget({ bounds, locationQuery, nearby }, { showBounds
     lookup.reset();
     if (bounds) showBounds(bounds);
     else if (locationQuery) lookup.mutate(locationQuery);
-    else locate();
+    else centerOnUser();
   });
 
   useEffect(() => {
@@ -34,7 +35,7 @@ export function useExploreTarget({ bounds, locationQuery, nearby }, { showBounds
   }, [bounds, isIndexPending, locationQuery, nearby]);
 
   return {
-    unknownLocationQuery: lookup.data === null ? lookup.variables : null,
-    dismissUnknownLocation: lookup.reset,
+    failureMessage: getLookupFailureMessage(lookup),
+    dismissFailure: lookup.reset,
   };
 }

@@ -54,10 +54,14 @@ function Explore({ navigation, params, initialViewport }) {
     sheet.showHalf();
   }
 
-  const map = useExploreArea(mapRef, { initialViewport, onAreaChosen: () => showList(null) });
-  const { locate, isLocating } = useExploreLocate(map);
-  const target = useExploreTarget(params, { showBounds: map.showBounds, locate });
-  const list = useAreaList(summaries, map.area, stackedPlaceIds);
+  const exploreArea = useExploreArea(mapRef, {
+    summaries,
+    initialViewport,
+    onAreaChosen: () => showList(null),
+  });
+  const { centerOnUser, isLocating } = useExploreLocate(exploreArea);
+  const target = useExploreTarget(params, { showBounds: exploreArea.showBounds, centerOnUser });
+  const list = useAreaList(summaries, exploreArea.area, stackedPlaceIds);
 
   function handleCategoryChange(nextCategory) {
     setStackedPlaceIds(null);
@@ -65,13 +69,13 @@ function Explore({ navigation, params, initialViewport }) {
   }
 
   function handleShowNearest() {
-    map.showBounds(getNearestPlacesBounds(summaries, map.area.center));
+    exploreArea.showBounds(getNearestPlacesBounds(summaries, exploreArea.area.center));
   }
 
   const headerAction = stackedPlaceIds ? (
     <IconButton icon="close" label={t('explore.showAll')} onPress={() => showList(null)} />
   ) : (
-    list.places.length > 0 && <SaveAreaButton area={map.visibleArea} />
+    list.places.length > 0 && <SaveAreaButton area={exploreArea.visibleArea} />
   );
 
   return (
@@ -81,7 +85,7 @@ function Explore({ navigation, params, initialViewport }) {
         initialCamera={initialViewport}
         padding={sheet.mapPadding}
         places={summaries}
-        onCameraIdle={map.handleCameraIdle}
+        onCameraIdle={exploreArea.handleCameraIdle}
         onStackPress={showList}
         onPress={() => setStackedPlaceIds(null)}
       />
@@ -91,17 +95,21 @@ function Explore({ navigation, params, initialViewport }) {
         onLayout={sheet.handleHeaderLayout}
       />
       <ExploreNotices
-        hasMapMoved={map.hasMapMoved}
-        onSearchArea={map.searchVisibleArea}
-        unknownLocationQuery={target.unknownLocationQuery}
-        onDismissUnknownLocation={target.dismissUnknownLocation}
+        hasMapMoved={exploreArea.hasMapMoved}
+        onSearchArea={exploreArea.searchVisibleArea}
+        failureMessage={target.failureMessage}
+        onDismissFailure={target.dismissFailure}
       />
-      <MapButtons bottomInset={sheet.mapPadding.bottom} isLocating={isLocating} onLocate={locate} />
+      <MapButtons
+        bottomInset={sheet.mapPadding.bottom}
+        isLocating={isLocating}
+        onLocate={centerOnUser}
+      />
       <PlaceSheet
         sheet={sheet}
         list={list}
         headerAction={headerAction}
-        banner={stackedPlaceIds ? null : <LocationBanner onLocate={locate} />}
+        banner={stackedPlaceIds ? null : <LocationBanner onLocate={centerOnUser} />}
         emptyState={<AreaEmptyState onShowNearest={summaries.length > 0 && handleShowNearest} />}
       />
     </View>

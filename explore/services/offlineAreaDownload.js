@@ -66,12 +66,11 @@ async function downloadThumbnails(
 }
 
 /** The previous pack is removed only once its replacement is complete. */
-async function downloadMapPack({ map }, area, { colorScheme, signal, onChange, onProgress }) {
+async function downloadMapPack({ map }, area, { signal, onChange, onProgress }) {
   const name = `${area.id}-${Date.now()}`;
   const { byteCount } = await map.downloadPack({
     name,
     bounds: area.bounds,
-    colorScheme,
     signal,
     onProgress,
   });

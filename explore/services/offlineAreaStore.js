@@ -83,17 +83,16 @@ export function createOfflineAreaStore(dependencies) {
     await refreshThumbnailUris();
   }
 
-  async function addArea(area, colorScheme) {
+  async function addArea(area) {
     await loadPromise;
     store.setState(({ areas }) => ({ areas: [{ ...EMPTY_CONTENT, ...area }, ...areas] }));
-    await downloadArea(area.id, colorScheme);
+    await downloadArea(area.id);
   }
 
-  async function runDownload(areaId, colorScheme, signal) {
+  async function runDownload(areaId, signal) {
     try {
       await persistArea(areaId);
       await downloadOfflineArea(dependencies, getArea(areaId), {
-        colorScheme,
         signal,
         onChange: (fields) => updateArea(areaId, fields),
         onProgress: (progress) => setDownload(areaId, signal.aborted ? null : { progress }),
@@ -105,11 +104,9 @@ export function createOfflineAreaStore(dependencies) {
   }
 
   /** Starts, resumes or updates the download. It reports a failure in `downloadsByAreaId`. */
-  function downloadArea(areaId, colorScheme) {
+  function downloadArea(areaId) {
     const controller = new AbortController();
-    const promise = cancelDownload(areaId).then(() =>
-      runDownload(areaId, colorScheme, controller.signal),
-    );
+    const promise = cancelDownload(areaId).then(() => runDownload(areaId, controller.signal));
     runsByAreaId.set(areaId, { controller, promise });
     setDownload(areaId, { progress: 0 });
     return promise;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney } from '@wendwell/functions/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import BookingCard from '../../bookings/components/BookingCard';
+import { formatAmount } from '../../bookings/services/bookingFormatters';
 import Button from '../../common/components/Button';
 import ButtonRow from '../../common/components/ButtonRow';
 import Tag from '../../common/components/Tag';
@@ -22,14 +22,14 @@ function countHoursUntil(time) {
 }
 
 export default function BookingRequestCard({ booking }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [isDeclining, setIsDeclining] = useState(false);
   const { mutate, isPending, error } = useModerationAction(decideBooking, ({ decision }) =>
     t(`moderation.bookings.results.${decision}`),
   );
   const hourCount = countHoursUntil(booking.answerDueAt);
-  const amount = formatMoney(booking.amount, booking.currency, i18n.language);
+  const amount = formatAmount(booking.amount, booking.currency);
 
   return (
     <View role="group" aria-label={booking.placeName}>

@@ -5,8 +5,9 @@ import { withTimeout } from '../../common/firebase/withTimeout';
 const USER_LOCATION_KEY = ['userLocation'];
 const POSITION_STALE_TIME_MS = 60_000;
 
-async function readLocation(location, permission) {
-  const position = permission === 'granted' ? await withTimeout(location.getPosition()) : null;
+async function readLocation(location, permission, options) {
+  const position =
+    permission === 'granted' ? await withTimeout(location.getPosition(options)) : null;
   return { permission, position };
 }
 
@@ -31,7 +32,8 @@ export function useLocateUser() {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: async () => readLocation(location, await location.requestPermission()),
+    mutationFn: async () =>
+      readLocation(location, await location.requestPermission(), { canPrompt: true }),
     onSuccess: async (userLocation) => {
       await queryClient.cancelQueries({ queryKey: USER_LOCATION_KEY });
       queryClient.setQueryData(USER_LOCATION_KEY, userLocation);

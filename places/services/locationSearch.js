@@ -1,3 +1,4 @@
+import { createReasonError } from '../../common/firebase/errors.js';
 import { withTimeout } from '../../common/firebase/withTimeout.js';
 import { memoizeByReference } from '../../common/services/memoizeByReference.js';
 import { createTownSearch } from './townSearch.js';
@@ -22,11 +23,15 @@ export function getBoundsAround({ lat, lng }, radiusKm) {
 /**
  * Resolves to the bounds that `queryText` names, or to null: a town of the guide first, then the
  * device geocoder. Without a geocoder result, as when offline, the most similar town is used.
+ * Rejects when the geocoder fails and there is no such town.
  */
 export async function findLocationBounds(geocoder, summaries, queryText) {
   const [bestTown] = getTownSearch(summaries)(queryText);
   if (bestTown?.isExactMatch) return bestTown.bounds;
 
-  const position = await withTimeout(geocoder.findPosition(queryText)).catch(() => null);
+  const position = await withTimeout(geocoder.findPosition(queryText)).catch((error) => {
+    if (bestTown) return null;
+    throw createReasonError('geocoderUnavailable', `Geocoding queryText failed: ${error.message}`);
+  });
   return position ? getBoundsAround(position, GEOCODED_RADIUS_KM) : (bestTown?.bounds ?? null);
 }

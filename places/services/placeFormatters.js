@@ -1,6 +1,8 @@
+import { isStay } from '@wendwell/functions/domain/booking';
 import { getDistanceKm } from '@wendwell/functions/domain/geo';
 import { formatPrice } from '@wendwell/functions/domain/money';
 import { formatCountry } from '../../common/translations/formatters';
+import { getErrorMessage } from '../../common/translations/getErrorMessage';
 import { i18n } from '../../common/translations/i18n';
 
 const NEARBY_RADIUS_KM = 200;
@@ -27,6 +29,12 @@ export function formatPlacePrice({ priceFrom, currency }) {
   return formatPrice(priceFrom, currency, i18n.language);
 }
 
-export function formatPriceUnit({ category }) {
-  return category === 'accommodation' ? i18n.t('places.perNight') : i18n.t('places.perPerson');
+export function formatPriceUnit(place) {
+  return isStay(place) ? i18n.t('places.perNight') : i18n.t('places.perPerson');
+}
+
+/** Returns why the mutation `lookup`, which calls findLocationBounds, found nothing; or null. */
+export function getLookupFailureMessage({ data, error, variables }) {
+  if (error) return getErrorMessage(error);
+  return data === null ? i18n.t('places.locationNotFound', { query: variables }) : null;
 }

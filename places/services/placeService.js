@@ -1,6 +1,7 @@
 import { documentIdSchema } from '@wendwell/functions/domain/documentId';
 import {
   filterWithinRadius,
+  getGeohash,
   getGeohashRanges,
   sortByDistance,
 } from '@wendwell/functions/domain/geo';

@@ -9,13 +9,13 @@ const READ_AHEAD_PLACE_COUNT = 3;
 
 /**
  * Steps through the places that await the user's vote. `query.data` is the current place, or null
- * at the end. The list is not refreshed meanwhile, so the current place changes only on an action.
+ * at the end. Handled places are tracked by id, because a refetch leaves out those already voted on.
  */
 export function useVotingQueue() {
   const { firebaseClient } = useDependencies();
   const queryClient = useQueryClient();
   const userId = useUserId();
-  const [placeIndex, setPlaceIndex] = useState(0);
+  const [handledIds, setHandledIds] = useState([]);
   const [skippedCount, setSkippedCount] = useState(0);
   const queryKey = votingKeys.queue(userId);
   const {
@@ -32,33 +32,37 @@ export function useVotingQueue() {
     refetchOnReconnect: (query) => query.state.data === undefined,
     gcTime: 0,
   });
+  const remainingPlaces = places.filter(({ id }) => !handledIds.includes(id));
+  const remainingCount = remainingPlaces.length;
+  const [currentPlace, nextPlace] = remainingPlaces;
+  const showNextPlace = () => setHandledIds([...handledIds, currentPlace.id]);
 
   useEffect(() => {
-    const isRunningLow = places.length - placeIndex <= READ_AHEAD_PLACE_COUNT;
-    if (isRunningLow && hasNextPage && !isFetching && !error) fetchNextPage();
-  }, [places, placeIndex, hasNextPage, isFetching, error, fetchNextPage]);
+    const shouldPrefetch = remainingCount <= READ_AHEAD_PLACE_COUNT;
+    if (shouldPrefetch && hasNextPage && !isFetching && !error) fetchNextPage();
+  }, [places, remainingCount, hasNextPage, isFetching, error, fetchNextPage]);
 
-  const isFinished = isSuccess && !hasNextPage && placeIndex >= places.length;
+  const isFinished = isSuccess && !hasNextPage && remainingCount === 0;
   return {
     query: {
-      data: isFinished ? null : places[placeIndex],
+      data: isFinished ? null : currentPlace,
       isPending: isFetching || !error,
       error,
       refetch: fetchNextPage,
     },
-    nextPlace: places[placeIndex + 1],
-    placeNumber: placeIndex + 1,
-    loadedCount: places.length,
+    nextPlace,
+    placeNumber: handledIds.length + 1,
+    loadedCount: handledIds.length + remainingCount,
     hasNextPage,
     skippedCount,
-    showNextPlace: () => setPlaceIndex(placeIndex + 1),
+    showNextPlace,
     skipPlace() {
       setSkippedCount(skippedCount + 1);
-      setPlaceIndex(placeIndex + 1);
+      showNextPlace();
     },
     restartQueue() {
       queryClient.resetQueries({ queryKey });
-      setPlaceIndex(0);
+      setHandledIds([]);
       setSkippedCount(0);
     },
   };

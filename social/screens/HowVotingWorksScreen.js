@@ -5,13 +5,13 @@ import {
 } from '@wendwell/functions/domain/voting';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../auth/hooks/useOwnProfile';
-import { useSignedInAction } from '../../auth/hooks/useSignedInAction';
 import AppText from '../../common/components/AppText';
 import ArticleSection from '../../common/components/ArticleSection';
 import Button from '../../common/components/Button';
 import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
 import Screen from '../../common/components/Screen';
+import { useOpenAddPlace } from '../../places/hooks/useOpenAddPlace';
 
 const STEPS = [
   { key: 'contribute', icon: 'add-circle' },
@@ -23,7 +23,7 @@ const STEPS = [
 export default function HowVotingWorksScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: profile } = useOwnProfile();
-  const handleAddPlace = useSignedInAction(() => navigation.navigate('AddPlace'));
+  const handleAddPlace = useOpenAddPlace();
   const isVoter = getMissingPlaceCount(profile?.publishedPlaceCount ?? 0) === 0;
   const thresholds = {
     placeCount: VOTER_MIN_PLACE_COUNT,

@@ -1,7 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useUserId } from '../../auth/hooks/useSession';
 import { useDependencies } from '../../common/dependencies';
-import { usePagedQuery } from '../../common/hooks/usePagedQuery';
+import { useCachedPagedQuery } from '../../common/hooks/useCachedPagedQuery';
+import { getAccountKey } from '../../common/storage/jsonStorage';
 import {
   countPendingSubmissions,
   getSubmissionPage,
@@ -13,8 +14,9 @@ export function useSubmissions() {
   const { firebaseClient } = useDependencies();
   const userId = useUserId();
 
-  return usePagedQuery({
+  return useCachedPagedQuery({
     queryKey: submissionKeys.list(userId),
+    storageKey: getAccountKey(userId, 'submissions'),
     getPage: (cursor) => getSubmissionPage(firebaseClient, userId, cursor),
     staleTime: 0,
   });
@@ -36,6 +38,7 @@ export function useWithdrawPlace() {
 
   return useMutation({
     mutationFn: (placeId) => withdrawPlace(firebaseClient, placeId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: submissionKeys.all }),
+    // After an error too: the reply may have been lost, or a moderator may have decided first.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: submissionKeys.all }),
   });
 }

@@ -5,7 +5,7 @@ import { useDependencies } from '../../common/dependencies';
 import { findDuplicatePlaces } from '../services/submissionService';
 import { useDrafts } from './useDrafts';
 
-/** `submit` validates `form` and queues it, unless it finds `duplicates`. `submitAnyway` skips that check. */
+/** `submitDraft` validates `form` and queues it, unless it finds `duplicates`. `queueSubmission` skips that check. */
 export function useSubmitDraft(form, draftId) {
   const navigation = useNavigation();
   const { firebaseClient } = useDependencies();
@@ -18,24 +18,24 @@ export function useSubmitDraft(form, draftId) {
   });
 
   // Validates again, because the form stays editable during the duplicate check.
-  const submitAnyway = form.handleSubmit(() => {
+  const queueSubmission = form.handleSubmit(() => {
     duplicateCheck.reset();
     queueing.mutate(undefined, {
       onSuccess: () => navigation.replace('SubmissionStatus', { draftId }),
     });
   });
 
-  const submit = form.handleSubmit((content) => {
+  const submitDraft = form.handleSubmit((content) => {
     duplicateCheck.mutate(content, {
       onSuccess: (duplicates) => {
-        if (duplicates.length === 0) submitAnyway();
+        if (duplicates.length === 0) queueSubmission();
       },
     });
   });
 
   return {
-    submit,
-    submitAnyway,
+    submitDraft,
+    queueSubmission,
     duplicates: duplicateCheck.data ?? [],
     dismissDuplicates: duplicateCheck.reset,
     isPending: duplicateCheck.isPending || queueing.isPending,

@@ -45,7 +45,7 @@ export default function AddPlaceScreen({ navigation, route: { params = {} } }) {
       <Button
         label={t('submissions.submit')}
         isLoading={submission.isPending}
-        onPress={submission.submit}
+        onPress={submission.submitDraft}
       />
     </>
   );
@@ -75,7 +75,7 @@ export default function AddPlaceScreen({ navigation, route: { params = {} } }) {
       {submission.duplicates.length > 0 && (
         <DuplicateSheet
           duplicates={submission.duplicates}
-          onSubmitAnyway={submission.submitAnyway}
+          onSubmitAnyway={submission.queueSubmission}
           onClose={submission.dismissDuplicates}
         />
       )}

@@ -13,22 +13,24 @@ const UPLOAD_LIFETIME_MS = 24 * 60 * 60 * 1000;
 export async function sendDraft(dependencies, userId, draft, { onUpload, onProgress }) {
   const { firebaseClient } = dependencies;
   const { id: placeId, values, uploadsByPhotoId } = draft;
-  const send = (sendRequest) => sendAsUser(firebaseClient, userId, sendRequest);
+  const sendUserRequest = (sendRequest) => sendAsUser(firebaseClient, userId, sendRequest);
 
   async function getPhotoUrl(photo) {
     const upload = uploadsByPhotoId[photo.id];
     if (upload?.uploadedAt > Date.now() - UPLOAD_LIFETIME_MS) return upload.photoUrl;
-    const photoUrl = await send(() => uploadPhoto(dependencies, photo));
+    const photoUrl = await sendUserRequest(() => uploadPhoto(dependencies, photo));
     await onUpload(photo.id, { photoUrl, uploadedAt: Date.now() });
     return photoUrl;
   }
 
-  if (await send(() => isPlaceStored(firebaseClient, placeId))) return;
+  if (await sendUserRequest(() => isPlaceStored(firebaseClient, placeId))) return;
 
   const photoUrls = [];
   for (const photo of values.photos) {
     photoUrls.push(await getPhotoUrl(photo));
     onProgress(photoUrls.length / (values.photos.length + 1));
   }
-  await send(() => createPendingPlace(firebaseClient, { placeId, userId, values, photoUrls }));
+  await sendUserRequest(() =>
+    createPendingPlace(firebaseClient, { placeId, userId, values, photoUrls }),
+  );
 }

@@ -39,6 +39,13 @@ async function submitForm(expectedText = THANKS) {
   await screen.findByText(expectedText);
 }
 
+async function movePin(center) {
+  await pressButton('Move pin');
+  await screen.findByText('Where is it?');
+  await fireEventAsync(screen.getAllByTestId('map').at(-1), 'pan', { center, zoom: 15 });
+  await pressButton('Use this spot');
+}
+
 async function openSubmissions() {
   await pressText('Profile');
   await pressText('My submissions');
@@ -89,14 +96,43 @@ test('the place is submitted at the pin that the user moved', async () => {
   const center = { lat: -device.location.position.lat, lng: 20 };
   await openAddPlace();
   await fillForm();
-  await pressButton('Move pin');
-  await screen.findByText('Where is it?');
 
-  await fireEventAsync(screen.getAllByTestId('map').at(-1), 'pan', { center, zoom: 15 });
-  await pressButton('Use this spot');
+  await movePin(center);
   await submitForm();
 
   expect(await findPendingPlaces()).toMatchObject([center]);
+});
+
+describe('moving the pin to another town', () => {
+  const PARIS = { lat: 48.86, lng: 2.35 };
+  const PARIS_ADDRESS = { address: 'Rue Cler', town: 'Paris', countryCode: 'FR' };
+
+  test('keeps an address that the user has just typed', async () => {
+    await openAddPlace();
+    await screen.findByDisplayValue('Ubud');
+    await fillField('Address', 'Behind the market');
+    device.geocoder.findAddress.mockResolvedValue(PARIS_ADDRESS);
+
+    await movePin(PARIS);
+
+    await screen.findByDisplayValue('Paris');
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('Behind the market');
+  });
+
+  test('replaces the address of a resumed draft', async () => {
+    const app = await openAddPlace();
+    await screen.findByDisplayValue('Ubud');
+    await fillField('Name', 'Market Kitchen');
+    await screen.findByText('Saved');
+    await app.restart();
+    await pressButton('Add a place');
+    await pressButton('Continue');
+    device.geocoder.findAddress.mockResolvedValue(PARIS_ADDRESS);
+
+    await movePin(PARIS);
+
+    expect(await screen.findByDisplayValue('Rue Cler')).toBeOnTheScreen();
+  });
 });
 
 test('returning to the app after a stale offline event sends the queued draft', async () => {

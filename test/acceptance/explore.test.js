@@ -198,6 +198,18 @@ describe('offline', () => {
     expect(screen.queryByText(NO_PLACES)).toBeNull();
   });
 
+  test('a place that "Search this area" found opens without having been viewed', async () => {
+    const app = await openExplore();
+    await panTo(LISBON);
+    await pressText('Search this area');
+    await waitFor(() => expect(app.storage.values.has(`cache:place:${cafe.id}`)).toBe(true));
+    await app.setIsOnline(false);
+
+    await pressText(cafe.name);
+
+    expect(await screen.findByText(cafe.description)).toBeOnTheScreen();
+  });
+
   test('a first start shows the cause, not an empty guide', async () => {
     await renderApp({ projectId: context.projectId, isOnline: false });
 

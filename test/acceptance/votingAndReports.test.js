@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { subYears } from 'date-fns/subYears';
 import {
   findQueueCard,
   openModeration,
@@ -70,6 +71,24 @@ describe('voting', () => {
     await screen.findByText('Please give a reason.');
     expect(screen.getByLabelText('Reason')).toHaveProp('aria-invalid', true);
     expect(await readVotes(place)).toEqual([]);
+  });
+
+  test('a refresh after a vote skips no place', async () => {
+    // Older than every other test's places, and adjacent in the queue.
+    const createdAt = subYears(new Date(), 100);
+    const places = [await createQueuedPlace({ createdAt }), await createQueuedPlace({ createdAt })];
+    const [firstPlace, secondPlace] = places.sort((first, second) =>
+      first.id < second.id ? -1 : 1,
+    );
+    const app = await openVotingQueue(await createVoter(context));
+    await skipToPlace(firstPlace);
+    await pressButton('Approve');
+    await screen.findByText(secondPlace.name);
+    await context.firestore.doc(`places/${secondPlace.id}`).update({ name: 'Refreshed Homestay' });
+
+    await act(async () => app.pushGateway.deliverMessage({ data: {} }));
+
+    expect(await screen.findByText('Refreshed Homestay')).toBeOnTheScreen();
   });
 
   test('an earlier vote can be changed while the place is pending', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   filterByArea,
   getAreaRadiusKm,
@@ -121,6 +121,12 @@ describe('findLocationBounds', () => {
     const bounds = await findInGuide(() => Promise.reject(new Error('Offline')), 'Lisbom');
 
     expect(isInBounds(LISBON, bounds)).toBe(true);
+  });
+
+  test('rejects when the geocoder fails for a town that the guide lacks', async () => {
+    const boundsPromise = findInGuide(() => Promise.reject(new Error('Offline')), 'Sydney');
+
+    await expect(boundsPromise).rejects.toMatchObject({ reason: 'geocoderUnavailable' });
   });
 
   test('gives null for an unknown town', async () => {

@@ -43,7 +43,7 @@ function failNextPack() {
 }
 
 test('a saved area has the details and cover thumbnail of its own places', async () => {
-  await store.getState().addArea(AREA, 'dark');
+  await store.getState().addArea(AREA);
 
   expect(store.getState().areas).toMatchObject([
     { placeIds: [place.id], savedAt: expect.any(Number) },
@@ -56,21 +56,21 @@ test('a saved area has the details and cover thumbnail of its own places', async
 
 test('a resumed download does not fetch its photos again', async () => {
   failNextPack();
-  await store.getState().addArea(AREA, 'dark');
+  await store.getState().addArea(AREA);
   const downloadFile = jest.spyOn(dependencies.files, 'downloadFile');
 
-  await store.getState().downloadArea(AREA.id, 'dark');
+  await store.getState().downloadArea(AREA.id);
 
   expect(downloadFile).not.toHaveBeenCalled();
   expect(store.getState().areas[0].savedAt).not.toBeNull();
 });
 
 test('a failed update keeps the saved area and its map', async () => {
-  await store.getState().addArea(AREA, 'dark');
+  await store.getState().addArea(AREA);
   const { areas } = store.getState();
   failNextPack();
 
-  await store.getState().downloadArea(AREA.id, 'dark');
+  await store.getState().downloadArea(AREA.id);
 
   expect(store.getState()).toMatchObject({
     areas,
@@ -85,7 +85,7 @@ test('a cancelled download is incomplete and shows no error', async () => {
     signal.throwIfAborted();
   });
 
-  await store.getState().addArea(AREA, 'dark');
+  await store.getState().addArea(AREA);
 
   expect(store.getState()).toMatchObject({
     areas: [{ savedAt: null }],
@@ -94,7 +94,7 @@ test('a cancelled download is incomplete and shows no error', async () => {
 });
 
 test('removing an area removes its keys, files and map', async () => {
-  await store.getState().addArea(AREA, 'dark');
+  await store.getState().addArea(AREA);
   const { mapPack } = store.getState().areas[0];
 
   await store.getState().removeArea(AREA.id);
@@ -106,8 +106,8 @@ test('removing an area removes its keys, files and map', async () => {
 });
 
 test('removing an area keeps the places of an overlapping one', async () => {
-  await store.getState().addArea(AREA, 'dark');
-  await store.getState().addArea({ ...AREA, id: 'bali' }, 'dark');
+  await store.getState().addArea(AREA);
+  await store.getState().addArea({ ...AREA, id: 'bali' });
 
   await store.getState().removeArea(AREA.id);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { unescape } from 'es-toolkit/string';
 import { buildGpx } from '../../places/services/gpx.js';
 import { getDirectionsUrl } from '../../places/services/placeLinks.js';

@@ -49,7 +49,7 @@ test('Explore without places', async ({ app, page }) => {
 
   await app.setLocation({ permission: 'denied' });
   await app.open({ path: '/explore?locationQuery=Xqzzyx' });
-  await getText(page, 'explore.unknownTownHint').waitFor();
+  await getText(page, 'places.locationNotFound', { query: 'Xqzzyx' }).waitFor();
   await captureScreen(page, 'explore-unknown-town');
 
   await getButton(page, 'common.close').click();

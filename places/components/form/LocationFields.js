@@ -13,7 +13,7 @@ import PlaceMiniMap from '../PlaceMiniMap';
 import MissingPinCard from './MissingPinCard';
 import PinPickerSheet from './PinPickerSheet';
 
-/** The pin and the address. When the user cannot be located, the pin picker opens instead. */
+/** The pin and the address. When the location permission is refused, the pin picker opens instead. */
 export default function LocationFields({ form, shouldLocate }) {
   const { t } = useTranslation();
   const { control } = form;
@@ -28,9 +28,9 @@ export default function LocationFields({ form, shouldLocate }) {
 
   const prefillPin = useEffectEvent(() => {
     locateUser.mutate(undefined, {
-      onSettled: (userLocation) => {
+      onSuccess: (userLocation) => {
         if (form.getValues('lat') !== null) return;
-        if (userLocation?.position) setPin(userLocation.position);
+        if (userLocation.position) setPin(userLocation.position);
         else setIsPickingPin(true);
       },
     });

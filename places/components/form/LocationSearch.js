@@ -9,7 +9,7 @@ import { useDependencies } from '../../../common/dependencies';
 import { spacing } from '../../../common/theme/theme';
 import { usePlaceIndex } from '../../hooks/usePlaceIndex';
 import { findLocationBounds, getTownSearch } from '../../services/locationSearch';
-import { formatTownAndCountry } from '../../services/placeFormatters';
+import { formatTownAndCountry, getLookupFailureMessage } from '../../services/placeFormatters';
 
 const MAX_SUGGESTION_COUNT = 2;
 
@@ -33,7 +33,7 @@ export default function LocationSearch({ onFound, style }) {
     mutationFn: (text) => findLocationBounds(geocoder, summaries, text),
     onSuccess: handleFound,
   });
-  const isNotFound = lookup.data === null && lookup.variables === queryText;
+  const failureMessage = lookup.variables === queryText && getLookupFailureMessage(lookup);
 
   return (
     <View style={[styles.container, style]}>
@@ -53,12 +53,8 @@ export default function LocationSearch({ onFound, style }) {
               onPress={() => handleFound(town.bounds)}
             />
           ))}
-          {isNotFound ? (
-            <ListRow
-              icon="help"
-              tone="warning"
-              title={t('places.locationNotFound', { query: queryText })}
-            />
+          {failureMessage ? (
+            <ListRow icon="help" tone="warning" title={failureMessage} />
           ) : (
             <ListRow
               icon="search"

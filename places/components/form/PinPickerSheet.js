@@ -38,12 +38,24 @@ function PinPicker({ initialCamera, category, onConfirm, onClose }) {
   const { colorScheme } = useTheme();
   const { isAvailable, MapView } = useDependencies().map;
   const mapRef = useRef(null);
-  const [camera, setCamera] = useState(initialCamera);
+  const [idleCamera, setIdleCamera] = useState(initialCamera);
+  const [targetCamera, setTargetCamera] = useState(null);
+  const camera = targetCamera ?? idleCamera;
   const isPrecise = camera.zoom >= MIN_PIN_ZOOM;
 
   function moveCamera(nextCamera) {
-    setCamera(nextCamera);
+    setTargetCamera(nextCamera);
     mapRef.current?.moveCamera(nextCamera);
+  }
+
+  function handleCameraIdle(viewport) {
+    setIdleCamera(viewport);
+    setTargetCamera(null);
+  }
+
+  function handleConfirm() {
+    // `idleCamera` lags behind a map that is still moving after a drag.
+    onConfirm((targetCamera ?? mapRef.current?.getViewport() ?? idleCamera).center);
   }
 
   const footer = (
@@ -51,11 +63,7 @@ function PinPicker({ initialCamera, category, onConfirm, onClose }) {
       <AppText variant="secondary" align="center" style={styles.hint}>
         {isPrecise ? t('placeForm.dragHint') : t('placeForm.zoomHint')}
       </AppText>
-      <Button
-        label={t('placeForm.usePin')}
-        disabled={!isPrecise}
-        onPress={() => onConfirm(camera.center)}
-      />
+      <Button label={t('placeForm.usePin')} disabled={!isPrecise} onPress={handleConfirm} />
     </>
   );
 
@@ -73,7 +81,7 @@ function PinPicker({ initialCamera, category, onConfirm, onClose }) {
               ref={mapRef}
               initialCamera={initialCamera}
               colorScheme={colorScheme}
-              onCameraIdle={setCamera}
+              onCameraIdle={handleCameraIdle}
               onPress={(center) => moveCamera({ center, zoom: camera.zoom })}
               style={StyleSheet.absoluteFill}
             />
