@@ -2,11 +2,10 @@ import { Children } from 'react';
 import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 
-export default function Pager({ initialIndex = 0, onIndexChange, style, children }) {
+export default function Pager({ onIndexChange, style, children }) {
   return (
     <PagerView
       style={style}
-      initialPage={initialIndex}
       onPageSelected={({ nativeEvent }) => onIndexChange?.(nativeEvent.position)}
     >
       {Children.map(children, (child) => (

@@ -20,7 +20,7 @@ export const files = {
   },
 
   async downloadFile(url, path) {
-    // Android leaves a partial file when a download fails, so it is moved into place afterwards.
+    // Android leaves a partial file when a download fails, so it goes to the cache first.
     const download = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()));
     const byteCount = download.size;
     await download.move(prepareDestination(path), { overwrite: true });

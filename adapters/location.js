@@ -9,10 +9,14 @@ export const location = {
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
 
-  async getPosition() {
+  /** With `canPrompt`, Android may ask the user to turn on the device's location. */
+  async getPosition({ canPrompt = false } = {}) {
     const { coords } =
       (await Location.getLastKnownPositionAsync(RECENT_POSITION_OPTIONS)) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: canPrompt,
+      }));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

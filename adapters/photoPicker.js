@@ -1,9 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const MAX_EDGE_PIXELS = 1600;
 const MAX_BYTE_COUNT = 1_000_000;
 const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2];
+// iOS reports the result while the picker is still closing. Unmounting the Modal that presented it
+// during that animation can freeze the app.
+const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 600 : 0;
 
 async function renderWithinMaxEdge(uri) {
   // The picker can report dimensions before EXIF rotation, so they are read from the decoded image.
@@ -45,6 +49,15 @@ async function compressPhotos({ canceled, assets }, limit) {
   return uris;
 }
 
+async function processResult(result, limit) {
+  const dismissal = new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
+  try {
+    return await compressPhotos(result, limit);
+  } finally {
+    await dismissal;
+  }
+}
+
 export const photoPicker = {
   /** Opens the system picker, which needs no permission. */
   async pickPhotos({ limit }) {
@@ -55,7 +68,7 @@ export const photoPicker = {
       orderedSelection: true,
       shouldDownloadFromNetwork: true,
     });
-    return compressPhotos(result, limit);
+    return processResult(result, limit);
   },
 
   async takePhoto() {
@@ -65,6 +78,6 @@ export const photoPicker = {
         reason: 'cameraDenied',
       });
     }
-    return compressPhotos(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
+    return processResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
   },
 };

@@ -48,6 +48,7 @@ export default function PlaceMap({
   const shapes = useShapes({ places, selectedPlaceId, userPosition });
 
   useImperativeHandle(ref, () => ({
+    getViewport: mapCamera.getCurrentViewport,
     moveCamera: (camera) => mapCamera.moveTo({ camera }),
     fitBounds: (bounds) => mapCamera.moveTo({ bounds }),
   }));

@@ -28,12 +28,17 @@ export function useMapCamera({ canvasRef, initialCanvasCamera, padding, onCamera
     return () => clearTimeout(state.idleTimer);
   }, []);
 
+  /** Before the first layout, only the centre and zoom are meaningful. */
+  function getCurrentViewport() {
+    const { canvasCamera, size } = stateRef.current;
+    return getViewport(canvasCamera, size ?? { width: 0, height: 0 }, propsRef.current.padding);
+  }
+
   function reportViewport() {
-    const { canvasCamera, size, isUserGesture, pendingTarget } = stateRef.current;
+    const { size, isUserGesture, pendingTarget } = stateRef.current;
     if (!size || pendingTarget) return;
     stateRef.current.isUserGesture = false;
-    const viewport = getViewport(canvasCamera, size, propsRef.current.padding);
-    propsRef.current.onCameraIdle?.({ ...viewport, isUserGesture });
+    propsRef.current.onCameraIdle?.({ ...getCurrentViewport(), isUserGesture });
   }
 
   function handleCameraChange(canvasCamera, isUserGesture) {
@@ -82,5 +87,5 @@ export function useMapCamera({ canvasRef, initialCanvasCamera, padding, onCamera
     applyPendingTarget();
   }
 
-  return { moveTo, handleCameraChange, handleLoad, handleLayout };
+  return { getCurrentViewport, moveTo, handleCameraChange, handleLoad, handleLayout };
 }

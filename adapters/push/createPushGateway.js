@@ -50,7 +50,12 @@ export function createPushGateway({ firebaseClient, storage }) {
       await tokenRegistry.saveToken(userId, { token, platform, language });
     },
 
-    unregister: tokenRegistry.removeToken,
+    async unregister() {
+      // The previous account's notifications leave the tray at once, also when offline.
+      if (await tokenRegistry.hasToken()) await Notifications.dismissAllNotificationsAsync();
+      await tokenRegistry.removeToken();
+    },
+
     onMessage,
   };
 }

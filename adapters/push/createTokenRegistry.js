@@ -3,14 +3,14 @@ import { callFunction } from '../../common/firebase/callFunction';
 const TOKEN_KEY = 'pushToken';
 
 /**
- * Keeps `deviceTokens` in step with this device. The token stays in storage until the server has
- * removed it, so a removal that fails offline can be repeated later.
+ * Synchronises this device's token with `deviceTokens`. The token stays in storage until the
+ * server has removed it, so a removal that fails offline can be repeated later.
  */
 export function createTokenRegistry({ firebaseClient, storage }) {
   let lastOperation = Promise.resolve();
 
-  // Without the queue, a slow removal could overtake the next account's registration.
-  function enqueue(operation) {
+  // A concurrent removal could otherwise delete the token that the next account has registered.
+  function runSerially(operation) {
     lastOperation = lastOperation.then(operation, operation);
     return lastOperation;
   }
@@ -31,7 +31,8 @@ export function createTokenRegistry({ firebaseClient, storage }) {
 
   return {
     /** Does nothing when userId has signed out in the meantime. */
-    saveToken: (userId, deviceToken) => enqueue(() => replaceToken(userId, deviceToken)),
-    removeToken: () => enqueue(removeStoredToken),
+    saveToken: (userId, deviceToken) => runSerially(() => replaceToken(userId, deviceToken)),
+    hasToken: async () => (await storage.getItem(TOKEN_KEY)) !== null,
+    removeToken: () => runSerially(removeStoredToken),
   };
 }

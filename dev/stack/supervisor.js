@@ -5,7 +5,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { ROOT_DIRECTORY } from './paths.js';
 
-const STOP_TIMEOUT_MS = 20_000;
+// The Firebase CLI waits up to 60 s for queued functions, and only then stops its Java process.
+const STOP_TIMEOUT_MS = 90_000;
 const RECENT_LINE_COUNT = 25;
 
 function signalProcessGroup(child, signal) {

@@ -9,7 +9,8 @@ import { includesFollowee, useFollows, useSetFollow } from '../hooks/useFollows'
 /** Follows or unfollows `user`. It renders nothing for the signed-in user's own profile. */
 export default function FollowButton({ user, isCompact }) {
   const { t } = useTranslation();
-  const isOwnProfile = useUserId() === user.id;
+  const userId = useUserId();
+  const isOwnProfile = userId === user.id;
   const { data: follows } = useFollows();
   const { mutate, isPending, variables } = useSetFollow();
   const isFollowing = isPending ? variables.isFollowing : includesFollowee(follows, user.id);
@@ -26,6 +27,7 @@ export default function FollowButton({ user, isCompact }) {
   const buttonProps = {
     label: t(`people.${stateName}.label`),
     'aria-label': t(`people.${stateName}.accessibilityLabel`, { name: user.displayName }),
+    disabled: userId !== null && follows === undefined,
     onPress: () => setIsFollowing(!isFollowing),
   };
   if (isCompact) return <Chip isSelected={!isFollowing} {...buttonProps} />;

@@ -5,20 +5,14 @@ import { useUserId } from '../../auth/hooks/useSession';
 import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
 import { useTheme } from '../../common/theme/useTheme';
-import { useInviteStatus, useShareInvite } from '../hooks/useInvites';
+import { useCanAcceptInvite } from '../hooks/useInvites';
 
-export default function InviteCard() {
+export default function InviteCard({ isSharing, onInvite }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const isGuest = useUserId() === null;
-  const { data: inviteStatus } = useInviteStatus();
-  const { mutate: shareInvite, isPending } = useShareInvite();
-
-  function handleInvite() {
-    if (isGuest) navigation.navigate('SignIn');
-    else if (!isPending) shareInvite();
-  }
+  const canAccept = useCanAcceptInvite();
 
   return (
     <ListGroup>
@@ -26,10 +20,10 @@ export default function InviteCard() {
         icon="paper-plane"
         title={t('invites.cardTitle')}
         subtitle={t('invites.cardSubtitle')}
-        accessory={isPending && <ActivityIndicator color={colors.textSecondary} />}
-        onPress={handleInvite}
+        accessory={isSharing && <ActivityIndicator color={colors.textSecondary} />}
+        onPress={onInvite}
       />
-      {(isGuest || inviteStatus?.canAccept) && (
+      {(isGuest || canAccept) && (
         <ListRow
           icon="ticket"
           title={t('invites.haveCode')}

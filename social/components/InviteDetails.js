@@ -13,7 +13,7 @@ import { includesFollowee, useFollows } from '../hooks/useFollows';
 import {
   ACCEPT_INVITE_KEY,
   useAcceptInvite,
-  useInviteStatus,
+  useCanAcceptInvite,
   useShareInvite,
 } from '../hooks/useInvites';
 import InviteHero from './InviteHero';
@@ -24,12 +24,12 @@ import FollowButton from './FollowButton';
 function useInviteState(inviter) {
   const userId = useUserId();
   const { data: follows } = useFollows();
-  const { data: inviteStatus } = useInviteStatus();
+  const canAccept = useCanAcceptInvite();
 
   if (userId === null) return 'guest';
   if (userId === inviter.id) return 'own';
   if (includesFollowee(follows, inviter.id)) return 'following';
-  return inviteStatus?.canAccept === false ? 'notFollowing' : 'acceptable';
+  return canAccept === false ? 'notFollowing' : 'acceptable';
 }
 
 export default function InviteDetails({ code, inviter }) {

@@ -9,13 +9,13 @@ export default function InviteHero({ avatar, title, children }) {
   const styles = useStyles();
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false}>
       <View style={styles.illustration}>
         <LandscapeIllustration variant="dusk" />
       </View>
       <View style={styles.body}>
         {avatar && <View style={styles.avatar}>{avatar}</View>}
-        <AppText role="heading" variant="title" align="center" style={styles.title}>
+        <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
         {children}
@@ -25,14 +25,13 @@ export default function InviteHero({ avatar, title, children }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { overflow: 'hidden' },
   illustration: { aspectRatio: 2.4 },
-  body: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xl },
+  body: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xl },
   avatar: {
+    alignSelf: 'center',
     marginTop: -64,
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  title: { alignSelf: 'stretch' },
 }));

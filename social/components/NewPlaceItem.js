@@ -27,7 +27,6 @@ export default function NewPlaceItem({ item }) {
         <Card
           isPadded={false}
           onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
-          style={styles.card}
         >
           <PlaceCover place={place} style={styles.cover} />
           <View style={styles.caption}>
@@ -44,7 +43,6 @@ export default function NewPlaceItem({ item }) {
 const styles = StyleSheet.create({
   item: { gap: spacing.sm, paddingBottom: spacing.xs },
   header: { flexDirection: 'row' },
-  card: { overflow: 'hidden' },
   cover: { aspectRatio: 2.1 },
   caption: { gap: 2, paddingHorizontal: 14, paddingVertical: spacing.md },
   favourite: { position: 'absolute', top: 10, right: 10 },

@@ -1,8 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { getUser, userKeys } from '../../auth/services/profileService';
+import { getUserQueryOptions } from '../../auth/hooks/useUser';
 import { useDependencies } from '../../common/dependencies';
-
-const PROFILE_STALE_TIME_MS = 60_000;
 
 /**
  * Returns `attachUsers(items, fieldName)`, which resolves to the items with the profile of
@@ -11,14 +9,7 @@ const PROFILE_STALE_TIME_MS = 60_000;
 export function useAttachUsers() {
   const { firebaseClient } = useDependencies();
   const queryClient = useQueryClient();
-
-  function fetchUser(userId) {
-    return queryClient.fetchQuery({
-      queryKey: userKeys.byId(userId),
-      queryFn: () => getUser(firebaseClient, userId),
-      staleTime: PROFILE_STALE_TIME_MS,
-    });
-  }
+  const fetchUser = (userId) => queryClient.fetchQuery(getUserQueryOptions(firebaseClient, userId));
 
   return async (items, fieldName) => {
     const itemsWithUsers = await Promise.all(

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useUserId } from '../../auth/hooks/useSession';
 import { useDependencies } from '../../common/dependencies';
+import { useCachedPagedQuery } from '../../common/hooks/useCachedPagedQuery';
 import { getAccountKey } from '../../common/storage/jsonStorage';
 import { getFeedPage } from '../services/activityService';
 import { socialKeys } from '../services/socialKeys';
 import { useAttachUsers } from './useAttachUsers';
-import { useCachedPagedQuery } from './useCachedPagedQuery';
 import { includesFollowee, useFollows } from './useFollows';
 import { useItemsWithPlaces } from './useItemsWithPlaces';
 

@@ -1,20 +1,27 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useUserId } from '../../auth/hooks/useSession';
 import { userKeys } from '../../auth/services/profileService';
 import { useDependencies } from '../../common/dependencies';
+import { useCachedQuery } from '../../common/hooks/useCachedQuery';
 import { useToastOnError } from '../../common/hooks/useToastOnError';
+import { getAccountKey } from '../../common/storage/jsonStorage';
+import { useStoredValue } from '../../common/storage/useStoredValue';
 import { getFollows, writeFollow } from '../services/followService';
 import { socialKeys } from '../services/socialKeys';
 
 const FOLLOWS_STALE_TIME_MS = 5 * 60_000;
 const RECENT_FOLLOW_AGE_MS = 24 * 60 * 60_000;
 
-/** The follows of the signed-in user, each `{ followeeId, createdAt }`. */
+const getStorageKey = (userId) => getAccountKey(userId, 'follows');
+
+/** The follows of the signed-in user, each `{ followeeId, createdAt }`, with an offline copy. */
 export function useFollows() {
   const { firebaseClient } = useDependencies();
   const userId = useUserId();
-  return useQuery({
+  return useCachedQuery({
     queryKey: socialKeys.follows(userId),
+    storageKey: getStorageKey(userId),
     queryFn: () => getFollows(firebaseClient, userId),
     enabled: userId !== null,
     staleTime: FOLLOWS_STALE_TIME_MS,
@@ -22,8 +29,9 @@ export function useFollows() {
 }
 
 export function useHasRecentFollow() {
-  const { data: follows = [], dataUpdatedAt } = useFollows();
-  return follows.some(({ createdAt }) => dataUpdatedAt - createdAt < RECENT_FOLLOW_AGE_MS);
+  const { data: follows = [] } = useFollows();
+  const [mountTime] = useState(Date.now);
+  return follows.some(({ createdAt }) => mountTime - createdAt < RECENT_FOLLOW_AGE_MS);
 }
 
 export function includesFollowee(follows, userId) {
@@ -44,6 +52,7 @@ export function useSetFollow() {
   const queryClient = useQueryClient();
   const followerId = useUserId();
   const followsKey = socialKeys.follows(followerId);
+  const [, setStoredFollows] = useStoredValue(getStorageKey(followerId));
 
   async function handleSuccess(_result, { followeeId, isFollowing }) {
     await queryClient.cancelQueries({ queryKey: followsKey });
@@ -53,12 +62,11 @@ export function useSetFollow() {
       queryClient.invalidateQueries({ queryKey: userKeys.all });
       return;
     }
-    queryClient.setQueryData(
-      followsKey,
-      isFollowing
-        ? [...follows, { followeeId, createdAt: Date.now() }]
-        : follows.filter((follow) => follow.followeeId !== followeeId),
-    );
+    const nextFollows = isFollowing
+      ? [...follows, { followeeId, createdAt: Date.now() }]
+      : follows.filter((follow) => follow.followeeId !== followeeId);
+    queryClient.setQueryData(followsKey, nextFollows);
+    setStoredFollows(nextFollows);
     adjustCount(queryClient, followeeId, 'followerCount', isFollowing ? 1 : -1);
     adjustCount(queryClient, followerId, 'followingCount', isFollowing ? 1 : -1);
   }

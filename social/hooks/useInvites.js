@@ -48,23 +48,20 @@ export function useInviter(code) {
   });
 }
 
-/** `data` is `{ acceptedInviterId, canAccept }` for the signed-in user. */
-export function useInviteStatus() {
+/** Returns whether the signed-in user may still accept an invite, or undefined while it is unknown. */
+export function useCanAcceptInvite() {
   const { firebaseClient } = useDependencies();
   const userId = useUserId();
   const { data: profile } = useOwnProfile();
 
-  return useQuery({
+  const { data: canAccept } = useQuery({
     queryKey: socialKeys.inviteAcceptance(userId),
-    queryFn: async () => {
-      const acceptance = await getInviteAcceptance(firebaseClient, userId);
-      return {
-        acceptedInviterId: acceptance?.inviterId ?? null,
-        canAccept: !acceptance && isNewAccount(profile.createdAt, Date.now()),
-      };
-    },
+    queryFn: async () =>
+      isNewAccount(profile.createdAt, Date.now()) &&
+      (await getInviteAcceptance(firebaseClient, userId)) === null,
     enabled: Boolean(profile),
   });
+  return canAccept;
 }
 
 /** `mutate(code)` accepts the invite, which follows the inviter, and offers Undo. */

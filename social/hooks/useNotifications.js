@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useUserId } from '../../auth/hooks/useSession';
 import { useSignedInAction } from '../../auth/hooks/useSignedInAction';
 import { useDependencies } from '../../common/dependencies';
+import { useCachedPagedQuery } from '../../common/hooks/useCachedPagedQuery';
 import { getAccountKey } from '../../common/storage/jsonStorage';
 import { getNotificationPage, getNotificationRoute } from '../services/notificationService';
 import { socialKeys } from '../services/socialKeys';
-import { useCachedPagedQuery } from './useCachedPagedQuery';
 import { useSettings } from './useSettings';
 
 const MAX_BADGE_COUNT = 9;

@@ -1,21 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import GuestCard from '../../auth/components/GuestCard';
 import { useUserId } from '../../auth/hooks/useSession';
+import { useSignedInAction } from '../../auth/hooks/useSignedInAction';
 import IconButton from '../../common/components/IconButton';
 import Screen from '../../common/components/Screen';
 import Feed from '../components/Feed';
 import InviteCard from '../components/InviteCard';
 import NotificationsButton from '../components/NotificationsButton';
 import ValidatePlacesCard from '../components/ValidatePlacesCard';
+import { useShareInvite } from '../hooks/useInvites';
 
 export default function SocialScreen({ navigation }) {
   const { t } = useTranslation();
   const isGuest = useUserId() === null;
+  const { mutate: shareInvite, isPending: isSharing } = useShareInvite();
+
+  // Defined here because signing in remounts the cards.
+  const handleInvite = useSignedInAction(() => {
+    if (!isSharing) shareInvite();
+  });
 
   const cards = (
     <>
       <ValidatePlacesCard />
-      <InviteCard />
+      <InviteCard isSharing={isSharing} onInvite={handleInvite} />
     </>
   );
 

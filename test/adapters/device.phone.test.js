@@ -62,6 +62,22 @@ describe('location', () => {
   });
 });
 
+test.each([
+  [undefined, false],
+  [{ canPrompt: true }, true],
+])(
+  "getPosition(%j) may show Android's location dialog: %s",
+  async (options, mayShowUserSettingsDialog) => {
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: {} });
+
+    await location.getPosition(options);
+
+    expect(Location.getCurrentPositionAsync.mock.lastCall).toMatchObject([
+      { mayShowUserSettingsDialog },
+    ]);
+  },
+);
+
 describe('geocoder', () => {
   test.each([
     [

@@ -1,5 +1,6 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { photoPicker } from '../../adapters/photoPicker';
 
 jest.mock('expo-image-picker');
@@ -61,6 +62,18 @@ test('cancelling gives no photos', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photoPicker.pickPhotos({ limit: 6 })).toEqual([]);
+});
+
+test("on iOS the result waits for the picker's closing animation", async () => {
+  jest.useFakeTimers();
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onResult = jest.fn();
+
+  photoPicker.pickPhotos({ limit: 6 }).then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+  jest.useRealTimers();
+
+  expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
 
 test('a denied camera permission is named in the error', async () => {

@@ -1,3 +1,4 @@
+import '../support/app/mockNativeModules';
 import * as Notifications from 'expo-notifications';
 import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -61,6 +62,15 @@ test('unregister removes the token', async () => {
   await pushGateway.unregister();
 
   expect(await findTokens()).toEqual([]);
+});
+
+test("unregister clears the account's notifications from the tray", async () => {
+  mockDeviceToken();
+  await pushGateway.register(user.id);
+
+  await pushGateway.unregister();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('the notification that launched the app is delivered as a tap and then cleared', () => {

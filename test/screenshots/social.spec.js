@@ -1,5 +1,7 @@
 import { LOGINS } from '../../dev/logins.js';
 import { captureScreen, t, test } from '../support/browser/fixtures.js';
+import { captureQueryStates } from '../support/browser/queryStates.js';
+import { openTab } from '../support/browser/steps.js';
 import { createInvite, createUser } from '../support/server/factories.js';
 import { getStackContext } from '../support/server/serverContext.js';
 import { createNotification } from '../support/social/factories.js';
@@ -13,7 +15,7 @@ const waitForText = (page, text) =>
 
 async function openSocialTab(app, user) {
   await app.open({ user });
-  await app.page.getByRole('tab', { name: t('tabs.social') }).click();
+  await openTab(app.page, 'social');
 }
 
 test('the feed, people and profiles', async ({ app, page }) => {
@@ -81,6 +83,28 @@ test('a new member and their notifications', async ({ app, page }) => {
   await page.getByRole('button', { name: t('blocks.block'), exact: true }).click();
   await waitForText(page, t('blocks.blockedMessage'));
   await captureScreen(page, 'people-blocked');
+});
+
+test('lists that are loading, failed and empty', async ({ app, page }) => {
+  const user = await createUser(context, {
+    displayName: 'Maximiliana Wolfeschlegelstein-Hausenber',
+  });
+  await app.open({ user });
+  await captureQueryStates(page, 'social-feed', () => openTab(page, 'social'));
+  await tap(page, t('notifications.title'));
+  await waitForText(page, t('notifications.emptyTitle'));
+  await captureScreen(page, 'notifications-empty');
+
+  await app.open({ path: `/invites/${await createInvite(context, user)}` });
+  await waitForText(page, t('invites.own.title'));
+  await captureScreen(page, 'invite-own');
+  await tap(page, user.displayName);
+  await captureQueryStates(page, 'people-favourites', () =>
+    page.getByRole('tab', { name: t('people.favourites.title') }).click(),
+  );
+  await captureQueryStates(page, 'people-followers', () =>
+    tap(page, t('stats.followers', { count: 0 })),
+  );
 });
 
 test('a guest with an invite', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderApp } from '../support/app/renderApp';
 import { pressButton } from '../support/app/steps';
 import { findDocuments, readDocument } from '../support/server/documents';
@@ -103,5 +104,7 @@ test('a switch that could not be saved returns to its stored position', async ()
   await fireEventAsync(topicSwitch, 'valueChange', false);
 
   await screen.findByText("You're offline.");
-  await waitFor(() => expect(topicSwitch).toBeChecked());
+  await waitFor(() =>
+    expect(topicSwitch).toHaveProp(Platform.select({ ios: 'value', android: 'on' }), true),
+  );
 });

@@ -108,6 +108,23 @@ describe('profiles', () => {
     expect(await screen.findByText(place.name)).toBeVisible();
   });
 
+  test('Follow is disabled while it is unknown whom the user follows', async () => {
+    const appFetch = global.fetch;
+    const fetchSpy = jest
+      .spyOn(global, 'fetch')
+      .mockImplementation((url, options) =>
+        options?.body?.includes('"follows"')
+          ? Promise.reject(new TypeError('Failed'))
+          : appFetch(url, options),
+      );
+    await openSocialTab(user);
+
+    await openOtherProfile();
+
+    expect(await screen.findByLabelText(`Follow ${otherUser.displayName}`)).toBeDisabled();
+    fetchSpy.mockRestore();
+  });
+
   test('blocking a follower ends their follow', async () => {
     await createFollow(context, otherUser, user);
     await openSocialTab(user);
@@ -146,6 +163,15 @@ describe('invites', () => {
       message: expect.stringContaining(invite.id),
       url: `${config.webBaseUrl}/invites/${invite.id}`,
     });
+  });
+
+  test("a guest's tap on the card continues after sign-in", async () => {
+    const app = await openSocialTab();
+    await pressText('Invite friends');
+
+    await app.signIn(user);
+
+    await waitFor(() => expect(app.share.shareLink).toHaveBeenCalled());
   });
 
   test('an invite that a guest opened is accepted at sign-in after a restart', async () => {

@@ -8,7 +8,7 @@ import { radii, spacing } from '../../common/theme/theme';
 
 const ICONS_BY_STATE = { noData: 'leaf', noLocation: 'navigate' };
 
-/** A likeness of the home screen widget that shows `content`, from buildWidgetSnapshot. */
+/** A preview of the home screen widget that shows `content`, from buildWidgetSnapshot. */
 export default function WidgetPreview({ content, isWide, onPress }) {
   const styles = useStyles();
   const { state, category, color, heading, title, subtitle, detail } = content;

@@ -1,17 +1,13 @@
-import { Children, useLayoutEffect, useRef } from 'react';
+import { Children, useRef } from 'react';
 import { View } from 'react-native';
 
 const MIN_DRAG_DISTANCE = 30;
 
 /** Touch and trackpad scrolling snap natively. A mouse drag moves one page. */
-export default function Pager({ initialIndex = 0, onIndexChange, style, children }) {
+export default function Pager({ onIndexChange, style, children }) {
   const trackRef = useRef(null);
-  const indexRef = useRef(initialIndex);
+  const indexRef = useRef(0);
   const dragStartXRef = useRef(0);
-
-  useLayoutEffect(() => {
-    trackRef.current.scrollLeft = indexRef.current * trackRef.current.clientWidth;
-  }, []);
 
   function handleScroll({ currentTarget: track }) {
     const index = Math.round(track.scrollLeft / track.clientWidth);

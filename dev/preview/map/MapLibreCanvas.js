@@ -22,9 +22,10 @@ function toPosition(lngLat) {
   return { lat, lng };
 }
 
+// Fast Refresh runs effects again with the removed map, which has no style.
 function useSourceData(loadedMap, sourceId, shape) {
   useEffect(() => {
-    loadedMap?.getSource(sourceId)?.setData(shape);
+    if (loadedMap?.style) loadedMap.getSource(sourceId).setData(shape);
   }, [loadedMap, sourceId, shape]);
 }
 
@@ -72,12 +73,11 @@ export default function MapLibreCanvas({
   });
 
   const createMap = useEffectEvent((pinImages) => {
-    const previousMap = mapRef.current;
     const map = new MapLibreMap({
       container: containerRef.current,
       style: createMapStyle(colorScheme, shapes),
-      center: previousMap?.getCenter() ?? initialCamera.center,
-      zoom: previousMap?.getZoom() ?? initialCamera.zoom,
+      center: initialCamera.center,
+      zoom: initialCamera.zoom,
       maxZoom: MAX_ZOOM,
       interactive: isInteractive,
       attributionControl: false,
@@ -109,7 +109,14 @@ export default function MapLibreCanvas({
       setLoadedMap(null);
       map?.remove();
     };
-  }, [colorScheme]);
+  }, []);
+
+  const applyColorScheme = useEffectEvent(() => {
+    if (loadedMap?.style) loadedMap.setStyle(createMapStyle(colorScheme, shapes));
+  });
+  useEffect(() => {
+    applyColorScheme();
+  }, [colorScheme, loadedMap]);
 
   useSourceData(loadedMap, 'places', shapes.places);
   useSourceData(loadedMap, 'selectedPlace', shapes.selectedPlace);

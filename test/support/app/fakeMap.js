@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { getCameraForBounds, getViewport } from '../../../adapters/map/viewport';
 
@@ -10,14 +10,19 @@ const NO_PADDING = { top: 0, bottom: 0 };
  * fireEvent(map, 'pan', { center, zoom }). To tap it, call fireEvent.press(map, { lat, lng }).
  */
 function FakeMapView({ ref, initialCamera, places = [], onCameraIdle, onPlacesPress, ...props }) {
+  const cameraRef = useRef(initialCamera);
+  const getCurrentViewport = () => getViewport(cameraRef.current, MAP_SIZE, NO_PADDING);
+
   function reportCamera({ center, zoom = initialCamera.zoom }, isUserGesture = false) {
-    onCameraIdle?.({ ...getViewport({ center, zoom }, MAP_SIZE, NO_PADDING), isUserGesture });
+    cameraRef.current = { center, zoom };
+    onCameraIdle?.({ ...getCurrentViewport(), isUserGesture });
   }
 
   const reportInitialCamera = useEffectEvent(() => reportCamera(initialCamera));
   useEffect(() => reportInitialCamera(), []);
 
   useImperativeHandle(ref, () => ({
+    getViewport: getCurrentViewport,
     moveCamera: (camera) => reportCamera(camera),
     fitBounds: (bounds) => reportCamera(getCameraForBounds(bounds, MAP_SIZE, NO_PADDING)),
   }));
