@@ -9,6 +9,8 @@ import { usePushPermission } from '../../common/push/usePushPermission';
 import { usePlaceIndex } from '../../places/hooks/usePlaceIndex';
 import { useOpenNotification } from './useNotifications';
 
+const REGISTRATION_KEY = 'pushRegistration';
+
 /**
  * Registers this device for the signed-in account, and unregisters it after sign-out. As a query, a
  * failed attempt is repeated on reconnect and on foreground.
@@ -20,7 +22,7 @@ export function usePushRegistration() {
   const permission = usePushPermission();
 
   useQuery({
-    queryKey: ['pushRegistration', userId, permission, language],
+    queryKey: [REGISTRATION_KEY, userId, permission, language],
     queryFn: async () => {
       if (userId && permission === 'granted') {
         await sendAsUser(firebaseClient, userId, () => pushGateway.register(userId, { language }));
@@ -46,7 +48,9 @@ export function usePushMessages() {
 
   const handleMessage = useEffectEvent(({ body, data, wasTapped }) => {
     syncIndex();
-    queryClient.invalidateQueries();
+    queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== REGISTRATION_KEY,
+    });
     if (wasTapped) {
       openNotification(data);
     } else if (body) {

@@ -27,11 +27,22 @@ function interceptExternalLinks() {
   };
 }
 
+// Runs in the page. Chromium drops a media query's change event when `matches` is read just before it,
+// which would leave part of a screen in the previous theme.
+function preserveMediaEvents() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const readCopy = matchMedia(query);
+    return Object.defineProperty(matchMedia(query), 'matches', { get: () => readCopy.matches });
+  };
+}
+
 /** Returns the controls of the simulated phone that page shows. */
 export async function createAppDriver(page) {
   const openedUrls = [];
   await page.exposeFunction('recordOpenedUrl', (url) => openedUrls.push(url));
   await page.addInitScript(interceptExternalLinks);
+  await page.addInitScript(preserveMediaEvents);
   // Without Metro's sockets, saving a file does not reload a page under test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
   // An empty page of the preview's origin, so that its storage can be set before the app starts.
