@@ -1,4 +1,4 @@
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Settles like `promise`, or rejects with code `deadline-exceeded` after `timeoutMs`. */
 export function withTimeout(promise, timeoutMs = REQUEST_TIMEOUT_MS) {

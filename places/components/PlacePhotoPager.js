@@ -18,7 +18,7 @@ export default function PlacePhotoPager({ place, height, counterInset = 0 }) {
   if (photoUrls.length === 0) return <PlaceCover place={place} style={{ height }} />;
   return (
     <View style={{ height }}>
-      <Pager initialIndex={0} onIndexChange={setPageIndex} style={styles.fill}>
+      <Pager onIndexChange={setPageIndex} style={styles.fill}>
         {photoUrls.map((photoUrl, index) => (
           <View key={photoUrl} collapsable={false} style={styles.page}>
             <Pressable
