@@ -3,9 +3,11 @@ import {
   TERM_SCORES,
   createSearchField,
   createTypoScorer,
+  getTermFragments,
   parseTerms,
   scoreTerm,
 } from './searchTerms.js';
+import { createSubstringIndex } from './substringIndex.js';
 
 const BONUS_SCORES = { wholeName: 8, wholeLocation: 4, phrase: 2 };
 const MIN_TYPO_QUERY_LENGTH = 4;
@@ -28,13 +30,38 @@ function createFieldTable(getText) {
 }
 
 function createTermScorer({ towns, countries }, scoreField) {
-  return {
-    scoreName: scoreField,
-    townScores: towns.fields.map(scoreField),
-    // "man" must not return every place in Germany.
-    countryScores: countries.fields
-      .map(scoreField)
-      .map((score) => (score === TERM_SCORES.infix ? 0 : score)),
+  const townScores = Array(towns.fields.length).fill(null);
+  const countryScores = Array(countries.fields.length).fill(null);
+
+  // An inner match does not count: "man" must not return every place in Germany.
+  function scoreCountryField(field) {
+    const score = scoreField(field);
+    return score === TERM_SCORES.infix ? 0 : score;
+  }
+
+  function scoreLocation({ townIndex, countryIndex }) {
+    townScores[townIndex] ??= scoreField(towns.fields[townIndex]);
+    countryScores[countryIndex] ??= scoreCountryField(countries.fields[countryIndex]);
+    return max(townScores[townIndex], countryScores[countryIndex]);
+  }
+  return { scoreName: scoreField, scoreLocation };
+}
+
+/** Returns `findCandidates(fragments)`, which returns those of `matches` that contain a fragment. */
+function createCandidateFinder({ towns, countries }, matches) {
+  const indexFields = (fields) => createSubstringIndex(fields.map((field) => field.joinedText));
+  const flagNames = indexFields(matches.map((match) => match.entry.name));
+  const flagTowns = indexFields(towns.fields);
+  const flagCountries = indexFields(countries.fields);
+
+  return function findCandidates(fragments) {
+    const nameFlags = flagNames(fragments);
+    const townFlags = flagTowns(fragments);
+    const countryFlags = flagCountries(fragments);
+    return matches.filter(
+      ({ entry }, index) =>
+        nameFlags[index] || townFlags[entry.townIndex] || countryFlags[entry.countryIndex],
+    );
   };
 }
 
@@ -42,8 +69,7 @@ function createTermScorer({ towns, countries }, scoreField) {
 function extendMatch(match, term, scorer, isTypo) {
   const { entry } = match;
   const nameScore = scorer.scoreName(entry.name);
-  const townScore = scorer.townScores[entry.townIndex];
-  const locationScore = max(townScore, scorer.countryScores[entry.countryIndex]);
+  const locationScore = scorer.scoreLocation(entry);
   if (nameScore === 0 && locationScore === 0) return null;
 
   const termScore = max(nameScore, locationScore);
@@ -82,17 +108,12 @@ function filterByTerm(tables, matches, term, allowsTypo) {
   return remainingMatches;
 }
 
-function filterByTerms(tables, initialMatches, terms, allowsTypo) {
-  // The longest term is usually the rarest, so it leaves the fewest entries for the others.
-  const sortedTerms = [...terms].sort(
+/** The longest required term is usually the rarest, so it leaves the fewest entries for the others. */
+function sortTerms(terms) {
+  return [...terms].sort(
     (first, second) =>
       first.isOptional - second.isOptional || second.text.length - first.text.length,
   );
-  let matches = initialMatches;
-  for (const term of sortedTerms) {
-    if (matches.length > 0) matches = filterByTerm(tables, matches, term, allowsTypo);
-  }
-  return matches;
 }
 
 /** A character of an unspaced script has more weight, since it carries a syllable or a word. */
@@ -157,15 +178,26 @@ export function createSearchIndex(records) {
     hasTypo: false,
   }));
 
+  const findCandidates = createCandidateFinder(tables, emptyMatches);
+
+  function findMatches(terms, isIncluded, allowsTypo) {
+    const sortedTerms = sortTerms(terms);
+    // Nearly every record contains any one letter, so that would narrow nothing.
+    const isSelective = sortedTerms[0]?.text.length > 1;
+    let matches = isSelective
+      ? findCandidates(getTermFragments(sortedTerms[0], allowsTypo))
+      : emptyMatches;
+    if (isIncluded) matches = matches.filter((match) => isIncluded(match.entry.record));
+    for (const term of sortedTerms) {
+      if (matches.length > 0) matches = filterByTerm(tables, matches, term, allowsTypo);
+    }
+    return matches;
+  }
+
   return function findMatchGroups(queryText, isIncluded = null) {
     const terms = parseTerms(queryText);
-    const candidates = isIncluded
-      ? emptyMatches.filter((match) => isIncluded(match.entry.record))
-      : emptyMatches;
-
-    const exactMatches = filterByTerms(tables, candidates, terms, false);
+    const exactMatches = findMatches(terms, isIncluded, false);
     const needsTypo = exactMatches.every((match) => match.hasInfix) && isLongEnoughForTypo(terms);
-    const matches = needsTypo ? filterByTerms(tables, candidates, terms, true) : exactMatches;
-    return groupByScore(matches, terms);
+    return groupByScore(needsTypo ? findMatches(terms, isIncluded, true) : exactMatches, terms);
   };
 }

@@ -20,29 +20,29 @@ export function createSearchField(text) {
   return { spacedText: ` ${normalizedText} `, joinedText: normalizedText.replaceAll(' ', '') };
 }
 
-/** Returns RegExp source for `characters` with optional spaces, so "ecolodge" matches "eco lodge". */
-function joinCharacters(characters) {
-  return characters.join(' ?');
+/** Returns RegExp source for `text` with optional spaces, so "ecolodge" matches "eco lodge". */
+function getJoinedSource(text) {
+  return text.split('').join(' ?');
 }
 
 function swapCharacters(text, index) {
   return text.slice(0, index) + text.charAt(index + 1) + text.charAt(index) + text.slice(index + 2);
 }
 
-/** Returns RegExp source for `text` with one wrong, extra or missing character, or two transposed. */
+/**
+ * Returns RegExp source for `text` with one typo. The alternatives, in order: the typo comes later,
+ * the first character is wrong or extra, one is missing before it, or the first two are transposed.
+ */
 function getTypoSource(text) {
-  const variants = text.split('').flatMap((_, index) => {
-    const head = text.slice(0, index);
-    const tail = text.slice(index + 1);
-    return [
-      `${head}.${tail}`,
-      head + tail,
-      `${head}.${text[index]}${tail}`,
-      swapCharacters(text, index),
-    ];
-  });
-  const source = variants.map((variant) => joinCharacters(variant.split(''))).join('|');
-  return `(?:${source.replaceAll('.', '[^ ]')})`;
+  if (text === '') return '';
+  const rest = text.slice(1);
+  const alternatives = [
+    `${text[0]} ?${getTypoSource(rest)}`,
+    `(?:[^ ] ?)?${getJoinedSource(rest)}`,
+    `[^ ] ?${getJoinedSource(text)}`,
+    getJoinedSource(swapCharacters(text, 0)),
+  ];
+  return `(?:${alternatives.join('|')})`;
 }
 
 function createTerm(text, isOptional) {
@@ -56,7 +56,7 @@ function createTerm(text, isOptional) {
     synonym: SYNONYMS.has(text) ? ` ${SYNONYMS.get(text)} ` : null,
     allowsInfix: isUnspaced || text.length >= MIN_INFIX_LENGTH,
     // normalizeText leaves no RegExp metacharacter in `text`.
-    joinedPattern: new RegExp(` ${joinCharacters(text.split(''))}`),
+    joinedPattern: new RegExp(` ${getJoinedSource(text)}`),
   };
 }
 
@@ -84,6 +84,22 @@ export function scoreTerm(field, term) {
   return term.allowsInfix ? scoreInfix(field, term) : 0;
 }
 
+/** A typo leaves one half of `text` intact, or transposes its middle pair. */
+function getTypoFragments(text) {
+  const middleIndex = Math.ceil(text.length / 2);
+  return [
+    text.slice(0, middleIndex),
+    text.slice(middleIndex),
+    swapCharacters(text, middleIndex - 1),
+  ];
+}
+
+/** Returns substrings of which the `joinedText` of a field that matches `term` has at least one. */
+export function getTermFragments({ text, synonym }, allowsTypo) {
+  const fragments = allowsTypo ? getTypoFragments(text) : [text];
+  return synonym === null ? fragments : [...fragments, synonym.trim()];
+}
+
 /** Returns `scoreTypo(field)`, which scores `term` as if it contained one typo. */
 export function createTypoScorer({ text, isUnspaced }) {
   if (text.length > MAX_TYPO_TERM_LENGTH) return () => 0;
@@ -91,12 +107,8 @@ export function createTypoScorer({ text, isUnspaced }) {
   const wordStartPattern = new RegExp(source);
   const wordPattern = new RegExp(`${source} `);
 
-  // A typo leaves one half intact or transposes the middle pair. Substring tests for those cases
-  // reject most fields before the RegExp, which is slow on Hermes.
-  const middleIndex = Math.ceil(text.length / 2);
-  const head = text.slice(0, middleIndex);
-  const tail = text.slice(middleIndex);
-  const transposedText = swapCharacters(text, middleIndex - 1);
+  // These substring tests reject most fields before the RegExp, which is slow on Hermes.
+  const [head, tail, transposedText] = getTypoFragments(text);
 
   return function scoreTypo({ spacedText, joinedText }) {
     const isCandidate =
