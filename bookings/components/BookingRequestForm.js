@@ -20,8 +20,10 @@ import { createRequestResolver, listAvailableTimes } from '../services/bookingFo
 import { formatNightCount, formatSchedule, formatTimeOfDay } from '../services/bookingFormatters';
 import BookingHeading from './BookingHeading';
 import FormCalendar from './calendar/FormCalendar';
+import ExistingBookingBanner from './ExistingBookingBanner';
 import FormNoteRow from './FormNoteRow';
 import FormPickerRow from './FormPickerRow';
+import PendingPaymentBanner from './PendingPaymentBanner';
 import PriceCard from './PriceCard';
 import RefundTerms from './RefundTerms';
 
@@ -77,6 +79,8 @@ export default function BookingRequestForm({ place, bookingMode, savedNote, onSa
   return (
     <Screen title={t(`bookings.modes.${bookingMode}.title`)} footer={footer}>
       <BookingHeading place={place} details={describeSelection(t, request, place)} />
+      <PendingPaymentBanner />
+      <ExistingBookingBanner placeId={place.id} startDate={request.startDate} />
       <FormCalendar form={form} place={place} bookingWindow={bookingWindow} />
       <ListGroup>
         {!isStay(place) && (

@@ -1,3 +1,4 @@
+import { getAvailableBookingMode } from '@wendwell/functions/domain/booking';
 import { useCallback } from 'react';
 import { useDependencies } from '../../common/dependencies';
 import { useRecordUsage } from '../../common/hooks/useRecordUsage';
@@ -6,7 +7,6 @@ import { usePlace } from '../../places/hooks/usePlace';
 import PaymentForm from '../components/PaymentForm';
 import UnbookablePlaceScreen from '../components/UnbookablePlaceScreen';
 import { useSavedNote } from '../hooks/useSavedNote';
-import { getAvailableBookingMode } from '../services/bookingForm';
 
 const FORM_ROUTE_NAMES = ['Booking', 'BookingPayment'];
 

@@ -1,9 +1,9 @@
+import { getAvailableBookingMode } from '@wendwell/functions/domain/booking';
 import { useDependencies } from '../../common/dependencies';
 import { usePlace } from '../../places/hooks/usePlace';
 import BookingRequestForm from '../components/BookingRequestForm';
 import UnbookablePlaceScreen from '../components/UnbookablePlaceScreen';
 import { useSavedNote } from '../hooks/useSavedNote';
-import { getAvailableBookingMode } from '../services/bookingForm';
 
 export default function BookingScreen({ route }) {
   const { config } = useDependencies();

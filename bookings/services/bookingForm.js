@@ -13,13 +13,6 @@ const TIME_SLOTS = Array.from({ length: 24 - FIRST_HOUR }, (_, index) =>
   String(FIRST_HOUR + index).padStart(2, '0'),
 ).flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
 
-/** Returns how this build can book `place`: 'in_app', 'partner_link' or 'none'. */
-export function getAvailableBookingMode(place, { paymentServiceUrl }) {
-  if (place?.status !== 'published') return 'none';
-  if (place.bookingMode === 'in_app' && paymentServiceUrl) return 'in_app';
-  return place.partnerUrl ? 'partner_link' : 'none';
-}
-
 /** Returns a react-hook-form resolver that applies the server's own rule. */
 export function createRequestResolver(place) {
   return function resolveRequest(request) {

@@ -15,7 +15,14 @@ export const BOOKING_LIMITS = {
   answerHours: 72,
 };
 
-const DEFAULT_REFUND_PERCENT = 100;
+export const DEFAULT_REFUND_PERCENT = 100;
+
+/** Returns how this build can book `place`: 'in_app', 'partner_link' or 'none'. */
+export function getAvailableBookingMode(place, { paymentServiceUrl }) {
+  if (place?.status !== 'published') return 'none';
+  if (place.bookingMode === 'in_app' && paymentServiceUrl) return 'in_app';
+  return place.partnerUrl ? 'partner_link' : 'none';
+}
 
 /** A stay is booked for a date range and priced per night; all else for a time and per person. */
 export function isStay({ category }) {

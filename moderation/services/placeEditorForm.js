@@ -1,9 +1,8 @@
+import { DEFAULT_REFUND_PERCENT } from '@wendwell/functions/domain/booking';
 import { editedContentSchema, inAppBookingSchema } from '@wendwell/functions/domain/moderation';
 import { z } from 'zod';
 import { placeFormSchema, toPlaceFormValues } from '../../places/services/placeForm';
 import { fromAmountText, toAmountText } from './amountText';
-
-const DEFAULT_REFUND_PERCENT = 100;
 
 const bookingFormSchema = z.preprocess(
   ({ isEnabled, ...terms }) =>

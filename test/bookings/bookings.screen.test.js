@@ -59,6 +59,34 @@ describe('payment', () => {
     ).toBeOnTheScreen();
   });
 
+  test('Back does not leave a payment that is under way', async () => {
+    await openPaymentScreen();
+    let releaseRequest;
+    const releasePromise = new Promise((resolve) => (releaseRequest = resolve));
+    global.fetch = (...request) => releasePromise.then(() => originalFetch(...request));
+    await payWithCard(TEST_CARDS.success);
+    await screen.findByText('One moment…');
+
+    await pressButton('Back');
+    releaseRequest();
+
+    expect(await screen.findByText('See my bookings')).toBeOnTheScreen();
+  });
+
+  test('a payment that succeeded after the user left is pointed out before a second one', async () => {
+    await openPaymentScreen();
+    failRequests(/createBooking|checkPayment|runQuery/, { isDelivered: true });
+    await payWithCard(TEST_CARDS.success);
+    await screen.findByText("We're checking your payment");
+    await pressButton('Back');
+
+    global.fetch = originalFetch;
+    await pressButton('Continue to payment');
+
+    await screen.findByText('Pay €76.00');
+    expect(await screen.findByText('You already paid for a booking here')).toBeOnTheScreen();
+  });
+
   test('a request that never arrived ends as not charged', async () => {
     await openPaymentScreen();
     failRequests(/createBooking/, { isDelivered: false });

@@ -1,4 +1,5 @@
 import {
+  getAvailableBookingMode,
   getBookingQuote,
   getCancellationRefund,
   isUpcomingBooking,
@@ -21,6 +22,12 @@ const STAY_REQUEST = { startDate: '2030-06-12', endDate: '2030-06-15', partySize
 describe('validateBookingRequest', () => {
   test('accepts a date that is over in UTC but not at the place', () => {
     expect(validateBookingRequest(TABLE_REQUEST, RESTAURANT, CURRENT_TIME)).toEqual({});
+  });
+
+  test('refuses nothing valid when the device does not know the time zone', () => {
+    const place = { ...RESTAURANT, timeZone: 'America/Renamed_City' };
+
+    expect(validateBookingRequest(TABLE_REQUEST, place, CURRENT_TIME)).toEqual({});
   });
 
   test('refuses a date that is over at the place but not in UTC', () => {
@@ -74,6 +81,18 @@ test('getLocalDateTime writes the first hour of a day as 00', () => {
     time: '00:10',
   });
 });
+
+test.each([
+  [null, 'none'],
+  ['https://example.com/book', 'partner_link'],
+])(
+  'without a payment service, an in_app place with partnerUrl %s is "%s"',
+  (partnerUrl, expected) => {
+    const place = { status: 'published', bookingMode: 'in_app', partnerUrl };
+
+    expect(getAvailableBookingMode(place, { paymentServiceUrl: null })).toBe(expected);
+  },
+);
 
 describe('getBookingQuote', () => {
   test('prices a stay per night, without rounding error', () => {

@@ -73,6 +73,14 @@ test('booking a table', async ({ app, page }) => {
   await captureWithText(page, 'errors.offline', 'booking-offline');
 });
 
+test('booking a place again', async ({ app, page }) => {
+  await app.open({ user: LOGINS.traveller, path: '/places/sawah-family-homestay' });
+  await startBooking(page, [5, 9]);
+  await captureWithText(page, 'bookings.alreadyBooked', 'booking-again');
+  await getButton(page, 'bookings.modes.in_app.continue').click();
+  await captureWithText(page, 'payment.payByCard', 'payment-again');
+});
+
 test('booking with a partner', async ({ app, page }) => {
   await app.open({ user: await createUser(context), path: '/places/bamboo-joinery-lodge' });
   await startBooking(page, [5, 9]);

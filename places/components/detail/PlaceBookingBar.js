@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getAvailableBookingMode } from '@wendwell/functions/domain/booking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSignedInAction } from '../../../auth/hooks/useSignedInAction';
@@ -14,16 +15,16 @@ import { formatPlacePrice, formatPriceUnit } from '../../services/placeFormatter
 export default function PlaceBookingBar({ place }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { paymentServiceUrl } = useDependencies().config;
+  const { config } = useDependencies();
   const handleBook = useSignedInAction(() => navigation.navigate('Booking', { placeId: place.id }));
-  const isBookableInApp = place.bookingMode === 'in_app' && Boolean(paymentServiceUrl);
+  const bookingMode = getAvailableBookingMode(place, config);
 
-  if (!isBookableInApp && !place.partnerUrl) return null;
+  if (bookingMode === 'none') return null;
   return (
     <ScreenFooter>
       <View style={styles.bar}>
         <Touchable onPress={() => navigation.navigate('OurImpact')} style={styles.texts}>
-          {isBookableInApp ? (
+          {bookingMode === 'in_app' ? (
             <AppText variant="secondary">
               <AppText variant="section">{formatPlacePrice(place)}</AppText>{' '}
               {formatPriceUnit(place)}
