@@ -13,7 +13,7 @@ function getShardKey(shardId) {
   return `placeIndexShard:${shardId}`;
 }
 
-function decodeShard({ version, summariesByPlaceId }) {
+function decodeShard({ version, summariesByPlaceId = {} }) {
   const summaries = Object.keys(summariesByPlaceId).map((placeId) =>
     decodePlaceSummary(placeId, summariesByPlaceId[placeId]),
   );

@@ -132,6 +132,16 @@ test('an unpublished place leaves the index, the cache and the offline areas', a
   expect(await readStoredPlace(dependencies.storage, id)).toBeNull();
 });
 
+test('a shard that has never held a place does not fail the sync', async () => {
+  const usedShardIds = places.map(({ id }) => getShardId(id));
+  const placeId = [...'abcdefghijklmnopqrstuvwxyz']
+    .map((letter) => letter.repeat(3))
+    .find((id) => !usedShardIds.includes(getShardId(id)));
+  await unpublish({ id: placeId });
+
+  expect((await restartAndSync()).syncError).toBeNull();
+});
+
 test('the guide loads when storage is full', async () => {
   dependencies.storage.setItem = () => Promise.reject(new Error('Database or disk is full'));
 
