@@ -60,5 +60,6 @@ export default {
   testTimeout: 90_000,
   // React Query's cache timers would keep the process alive for five minutes.
   forceExit: true,
+  testSequencer: '<rootDir>/test/support/jest/sequencer.cjs',
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };

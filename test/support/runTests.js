@@ -50,6 +50,9 @@ async function runAllTests(supervisor) {
   if (jestRun.exitStatus === 0 && playwrightRun.exitStatus === 0) process.exitCode = 0;
 }
 
+// The Firestore emulator does not run long enough to repay the JVM's optimising compiler.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 // An interrupted run is a failure.
 process.exitCode = 1;
 await runStack(stack, { run: runAllTests });

@@ -3,9 +3,9 @@ const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 
 const hashTexts = (...texts) => createHash('sha1').update(texts.join('\0')).digest('hex');
-const readRootFile = (fileName) => readFileSync(require.resolve(`../../../${fileName}`), 'utf8');
 const toolchainHash = hashTexts(
-  readRootFile('babel.config.cjs'),
+  readFileSync(__filename, 'utf8'),
+  readFileSync(require.resolve('../../../babel.config.cjs'), 'utf8'),
   require('babel-preset-expo/package.json').version,
 );
 
@@ -15,7 +15,8 @@ const toolchainHash = hashTexts(
  */
 exports.createTransformer = ({ platform }) => {
   const { canInstrument, process } = babelJest.createTransformer({
-    caller: { name: 'metro', bundler: 'jest', platform },
+    // `engine` selects the syntax transforms of a phone build, which are fewer than the default ones.
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   });
 
   function getCacheKey(sourceText, sourcePath, { instrument }) {

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React captures a stack for every element in development, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 15;
+
 // Replaces the native side of the libraries that the app imports directly.
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
