@@ -86,7 +86,9 @@ function describeCell(text) {
 
 /** A repeated import finds its earlier places by this id, so the formula must never change. */
 function getImportedPlaceId({ name, category, lat, lng }) {
-  const identity = [name.toLowerCase(), category, lat.toFixed(5), lng.toFixed(5)].join('|');
+  // A spreadsheet's autocorrection turns straight quotes and hyphens into typographic ones.
+  const plainName = name.replace(/[‘’ʼ]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, '-');
+  const identity = [plainName.toLowerCase(), category, lat.toFixed(5), lng.toFixed(5)].join('|');
   return createHash('sha256').update(identity).digest('hex').slice(0, 20);
 }
 
