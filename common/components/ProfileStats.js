@@ -46,6 +46,12 @@ function Stat({ count, label, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
-  stat: { flex: 1, alignItems: 'center', paddingVertical: spacing.lg },
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  stat: {
+    flexGrow: 1,
+    minWidth: '33%',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+  },
 });

@@ -7,19 +7,28 @@ import ChipRow from '../../common/components/ChipRow';
 import Icon from '../../common/components/Icon';
 import IconButton from '../../common/components/IconButton';
 import Touchable from '../../common/components/Touchable';
+import GradientOverlay from '../../common/illustrations/GradientOverlay';
 import { createThemedStyles } from '../../common/theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../common/theme/theme';
+import { useTheme } from '../../common/theme/useTheme';
 import CategoryChips from './CategoryChips';
 
 /** The search bar and the category filter, floating over the map. */
 export default function ExploreHeader({ category, onCategoryChange, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
   return (
     <View onLayout={onLayout} style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <GradientOverlay
+        color={colors.background}
+        topOpacity={0.85}
+        bottomOpacity={0}
+        style={styles.shade}
+      />
       <View style={styles.searchBar}>
         <Touchable
           onPress={() => navigation.navigate('Search', { category })}
@@ -45,6 +54,7 @@ export default function ExploreHeader({ category, onCategoryChange, onLayout }) 
 
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: spacing.xs, pointerEvents: 'box-none' },
+  shade: { top: 0, bottom: 0 },
   searchBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,9 +15,12 @@ export default function ExploreMap({ onStackPress, ...mapProps }) {
   const [selectedPlaceId, setSelectedPlaceId] = useState(null);
 
   function handlePlacesPress(placeIds) {
+    if (placeIds.length > 1) {
+      onStackPress(placeIds);
+      return;
+    }
     setSelectedPlaceId(placeIds[0]);
-    if (placeIds.length > 1) onStackPress(placeIds);
-    else navigation.navigate('PlaceDetail', { placeId: placeIds[0] });
+    navigation.navigate('PlaceDetail', { placeId: placeIds[0] });
   }
 
   if (!isAvailable) {

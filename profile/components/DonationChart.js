@@ -8,6 +8,8 @@ import { i18n } from '../../common/translations/i18n';
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
+// Larger text would break an amount across two lines of its column.
+const MAX_LABEL_SCALE = 1.3;
 
 /** A column has room for about 8 characters, so a large amount is abbreviated. */
 function formatBarLabel(amount, currency) {
@@ -28,11 +30,21 @@ export default function DonationChart({ quarters, currency }) {
         const isEarlier = index < quarters.length - 1;
         return (
           <View key={period} accessible style={styles.column}>
-            <AppText variant="tag" color={isEarlier ? 'textSecondary' : 'text'} align="center">
+            <AppText
+              variant="tag"
+              color={isEarlier ? 'textSecondary' : 'text'}
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {formatBarLabel(amount, currency)}
             </AppText>
             <View style={[styles.bar, { height }, isEarlier && styles.earlierBar]} />
-            <AppText variant="tag" color="textSecondary" align="center">
+            <AppText
+              variant="tag"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {formatPeriod(period)}
             </AppText>
           </View>
