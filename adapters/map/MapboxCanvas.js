@@ -85,6 +85,7 @@ export default function MapboxCanvas({
     >
       <Camera ref={cameraRef} defaultSettings={defaultCameraStop} maxZoomLevel={MAX_ZOOM} />
       <Images images={PIN_IMAGES} />
+      <MapboxSource id="userPosition" shape={shapes.userPosition} colorScheme={colorScheme} />
       <MapboxSource
         ref={placeSourceRef}
         id="places"
@@ -93,7 +94,6 @@ export default function MapboxCanvas({
         isClustered
         onPress={handleSourcePress}
       />
-      <MapboxSource id="userPosition" shape={shapes.userPosition} colorScheme={colorScheme} />
       <MapboxSource
         id="selectedPlace"
         shape={shapes.selectedPlace}

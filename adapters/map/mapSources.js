@@ -79,7 +79,8 @@ function createUserPositionLayers(colors) {
     {
       id: 'user-position-halo',
       type: 'circle',
-      paint: { 'circle-color': colors.userLocation, 'circle-opacity': 0.25, 'circle-radius': 16 },
+      // Wider than a cluster, so that it shows around one that covers the dot.
+      paint: { 'circle-color': colors.userLocation, 'circle-opacity': 0.3, 'circle-radius': 31 },
     },
     {
       id: 'user-position-dot',
@@ -96,8 +97,8 @@ function createUserPositionLayers(colors) {
 
 function createLayersBySourceId({ colors }) {
   return {
-    places: createPlaceLayers(colors),
     userPosition: createUserPositionLayers(colors),
+    places: createPlaceLayers(colors),
     selectedPlace: [
       { id: 'selected-pin', type: 'symbol', layout: getPinLayout(SELECTED_PIN_SCALE) },
     ],

@@ -1,20 +1,28 @@
 const babelJest = require('babel-jest');
-const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
+const { createHash, randomUUID } = require('node:crypto');
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const path = require('node:path');
 
 const hashTexts = (...texts) => createHash('sha1').update(texts.join('\0')).digest('hex');
 const toolchainHash = hashTexts(
-  readFileSync(__filename, 'utf8'),
-  readFileSync(require.resolve('../../../babel.config.cjs'), 'utf8'),
-  require('babel-preset-expo/package.json').version,
+  ...[__filename, '../../../babel.config.cjs', '../../../package-lock.json'].map((filePath) =>
+    readFileSync(path.resolve(__dirname, filePath), 'utf8'),
+  ),
 );
 
+function writeFileAtomically(filePath, text) {
+  const temporaryPath = `${filePath}.${randomUUID()}`;
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(temporaryPath, text);
+  renameSync(temporaryPath, filePath);
+}
+
 /**
- * babel-jest with one cache for both platforms, which halves the compile time of a first run. Outside
+ * babel-jest with a cache that both platforms share, since Jest's own is per project. Outside
  * production, Babel's output depends on the platform only where it inlines process.env.EXPO_OS.
  */
 exports.createTransformer = ({ platform }) => {
-  const { canInstrument, process } = babelJest.createTransformer({
+  const babelTransformer = babelJest.createTransformer({
     // `engine` selects the syntax transforms of a phone build, which are fewer than the default ones.
     caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
   });
@@ -24,5 +32,15 @@ exports.createTransformer = ({ platform }) => {
     return hashTexts(toolchainHash, sourceText, sourcePath, instrument, inlinedPlatform);
   }
 
-  return { canInstrument, process, getCacheKey };
+  function transformFile(sourceText, sourcePath, options) {
+    const cacheKey = getCacheKey(sourceText, sourcePath, options);
+    const cachePath = path.join(options.config.cacheDirectory, 'phone', cacheKey);
+    if (existsSync(cachePath)) return JSON.parse(readFileSync(cachePath, 'utf8'));
+
+    const result = babelTransformer.process(sourceText, sourcePath, options);
+    writeFileAtomically(cachePath, JSON.stringify(result));
+    return result;
+  }
+
+  return { canInstrument: true, getCacheKey, process: transformFile };
 };
