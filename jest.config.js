@@ -5,7 +5,11 @@ Object.assign(process.env, getStackEnvironment(STACKS.test), {
   EXPO_PUBLIC_USE_RN_FETCH: '1',
 });
 
-const PHONE_TEST_PATTERNS = ['\\.(screen|phone)\\.test\\.js$', '/test/acceptance/.*\\.test\\.js$'];
+// Acceptance and adapter tests run under both presets, and the other screen tests under one.
+const TEST_PATTERNS_BY_PLATFORM = {
+  ios: ['/test/acceptance/.*\\.test\\.js$', '\\.(phone|screen|ios)\\.test\\.js$'],
+  android: ['/test/acceptance/.*\\.test\\.js$', '\\.(phone|android)\\.test\\.js$'],
+};
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -27,7 +31,7 @@ const nodeProject = {
   ...sharedConfig,
   displayName: 'node',
   testRegex: '\\.test\\.js$',
-  testPathIgnorePatterns: [...PHONE_TEST_PATTERNS, '\\.(ios|android)\\.test\\.js$'],
+  testPathIgnorePatterns: Object.values(TEST_PATTERNS_BY_PLATFORM).flat(),
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -46,7 +50,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: null,
-    testRegex: [...PHONE_TEST_PATTERNS, `\\.${platform}\\.test\\.js$`],
+    testRegex: TEST_PATTERNS_BY_PLATFORM[platform],
     transform: {
       '\\.[jt]sx?$': ['<rootDir>/test/support/jest/phoneTransformer.cjs', { platform }],
     },

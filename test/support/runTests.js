@@ -24,18 +24,22 @@ async function runWithReport(supervisor, executableName, args) {
   return { exitStatus, report: JSON.parse(readFileSync(REPORT_PATH, 'utf8')) };
 }
 
-async function runAllTests(supervisor) {
-  findChromium();
-  await assertPrerequisites(stack);
-  console.log('Starting the emulators and building the browser preview.');
-  await Promise.all([startBackend(supervisor, stack), startPreview(supervisor, stack)]);
-
-  const jestRun = await runWithReport(supervisor, 'jest', [
+async function runJest(supervisor) {
+  await startBackend(supervisor, stack);
+  return runWithReport(supervisor, 'jest', [
     `--maxWorkers=${WORKER_COUNT}`,
     '--testPathPattern=^(?!.*/test/release/)',
     '--json',
     `--outputFile=${REPORT_PATH}`,
   ]);
+}
+
+async function runAllTests(supervisor) {
+  findChromium();
+  await assertPrerequisites(stack);
+  console.log('Starting the emulators and building the browser preview.');
+  const [jestRun] = await Promise.all([runJest(supervisor), startPreview(supervisor, stack)]);
+
   await seedBackend(supervisor, stack);
   const playwrightRun = await runWithReport(supervisor, 'playwright', [
     'test',
