@@ -23,6 +23,8 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  // Looking up a global inside Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   roots: ['<rootDir>/test'],
   cacheDirectory: '<rootDir>/.output/jest-cache',
 };

@@ -56,6 +56,8 @@ async function runAllTests(supervisor) {
 
 // The Firestore emulator does not run long enough to repay the JVM's optimising compiler.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+// Babel and React allocate many short-lived objects, so a larger young generation means less GC.
+process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
 
 // An interrupted run is a failure.
 process.exitCode = 1;

@@ -55,7 +55,7 @@ export default function MapLibreCanvas({
   const handleMove = useEffectEvent(({ target: map, originalEvent }) => {
     onCameraChange(
       { center: toPosition(map.getCenter()), zoom: map.getZoom() },
-      Boolean(originalEvent),
+      Boolean(originalEvent) || map.scrollZoom.isZooming(),
     );
   });
 

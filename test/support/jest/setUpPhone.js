@@ -3,6 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 // React captures a stack for every element in development, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 15;
 
+// The preset's version is a jest.fn, which records every call that React makes.
+global.performance.now = () => Date.now();
+
 // Replaces the native side of the libraries that the app imports directly.
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
