@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { getWords } from '../../functions/domain/text.js';
 
-export const REQUIRED_COLUMNS = ['name', 'category', 'description', 'lat', 'lng', 'countryCode'];
+const REQUIRED_COLUMNS = ['name', 'category', 'description', 'lat', 'lng', 'countryCode'];
 const OPTIONAL_COLUMNS = ['impactTags', 'address', 'town', 'website', 'partnerUrl', 'photos'];
 /** Headers that stand for a column when the file has none with the column's own name. */
 const HEADER_ALIASES = {
