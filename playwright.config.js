@@ -32,6 +32,8 @@ export default defineConfig({
     ...[LARGE_PHONE, SMALL_PHONE].map((viewport) => ({
       name: `screenshots-${viewport.width}`,
       testDir: 'test/screenshots',
+      // Chromium can stop drawing frames in a long run. A retry starts a new browser.
+      retries: 1,
       use: { viewport, deviceScaleFactor: 2 },
     })),
   ],

@@ -1,7 +1,7 @@
 import { LOGINS } from '../../dev/logins.js';
 import { captureScreen, t, test } from '../support/browser/fixtures.js';
 import { captureQueryStates } from '../support/browser/queryStates.js';
-import { openTab } from '../support/browser/steps.js';
+import { openProfileRow, openTab } from '../support/browser/steps.js';
 import { createInvite, createUser } from '../support/server/factories.js';
 import { getStackContext } from '../support/server/serverContext.js';
 import { createNotification } from '../support/social/factories.js';
@@ -83,6 +83,15 @@ test('a new member and their notifications', async ({ app, page }) => {
   await page.getByRole('button', { name: t('blocks.block'), exact: true }).click();
   await waitForText(page, t('blocks.blockedMessage'));
   await captureScreen(page, 'people-blocked');
+
+  await app.open();
+  await openProfileRow(page, 'profile.settings');
+  await tap(page, t('blocks.title'));
+  await waitForText(page, t('blocks.unblock'));
+  await captureScreen(page, 'people-blocked-list');
+  await tap(page, t('blocks.unblockUser', MARA));
+  await waitForText(page, t('blocks.emptyTitle'));
+  await captureScreen(page, 'people-blocked-list-empty');
 });
 
 test('lists that are loading, failed and empty', async ({ app, page }) => {

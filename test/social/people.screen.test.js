@@ -137,6 +137,19 @@ describe('profiles', () => {
     expect(await readFollow(otherUser, user)).toBeUndefined();
   });
 
+  test('a block can be lifted from Blocked people', async () => {
+    await callHandler(context, user, 'setBlock', { userId: otherUser.id, isBlocked: true });
+    await renderApp({ user });
+    await openTab('Profile');
+    await pressText('Account and settings');
+    await pressText('Blocked people');
+
+    await pressButton(`Unblock ${otherUser.displayName}`);
+
+    await screen.findByText("You haven't blocked anyone");
+    expect(await findDocuments(context, 'blocks', { blockerId: user.id })).toEqual([]);
+  });
+
   test('a blocked user is told that they cannot follow', async () => {
     await callHandler(context, otherUser, 'setBlock', { userId: user.id, isBlocked: true });
     await openSocialTab(user);
