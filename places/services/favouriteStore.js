@@ -75,6 +75,17 @@ export function createFavouriteStore(dependencies, userId) {
     await tryWriteJson(storage, storageKey, getStoredState());
   }
 
+  /** Resolves to the ids of the places that the sent changes added. */
+  async function sendQueuedChanges() {
+    const addedPlaceIds = [];
+    while (store.getState().queuedChanges.length > 0) {
+      const [change] = store.getState().queuedChanges;
+      await sendChange(change);
+      if (change.isFavourite) addedPlaceIds.push(change.placeId);
+    }
+    return addedPlaceIds;
+  }
+
   async function downloadFavourites() {
     const serverPlaceIds = await sendAsUser(firebaseClient, userId, () =>
       getFavouritePlaceIds(firebaseClient, userId),
@@ -91,13 +102,17 @@ export function createFavouriteStore(dependencies, userId) {
     if (userId === null) return;
     await loadPromise;
     try {
-      while (store.getState().queuedChanges.length > 0) {
-        await sendChange(store.getState().queuedChanges[0]);
+      const addedPlaceIds = await sendQueuedChanges();
+      if (isDownloadRequested) {
+        await downloadFavourites();
+        await refreshStalePlaces(dependencies, store.getState().placeIds);
+      } else {
+        await refreshStalePlaces(dependencies, addedPlaceIds);
       }
-      if (isDownloadRequested) await downloadFavourites();
-      await refreshStalePlaces(dependencies, store.getState().placeIds);
       store.setState({ syncError: null });
     } catch (syncError) {
+      // Any details may still be missing, so the next run covers the whole list.
+      isDownloadRequested = true;
       store.setState({ syncError });
     }
   }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { STACKS } from '../../dev/stack/stacks.js';
 import { createFavouriteStore } from '../../places/services/favouriteStore.js';
 import { readStoredPlace } from '../../places/services/placeCache.js';
@@ -74,6 +75,20 @@ test('a favourite from another device arrives with its details', async () => {
   expect(await readStoredPlace(dependencies.storage, place.id)).toMatchObject({
     description: place.description,
   });
+});
+
+test('a new favourite caches its details without reading those of the others', async () => {
+  const { storage } = dependencies;
+  const otherPlace = await createPlace(context);
+  await createFavourite(context, user, otherPlace);
+  const store = createFavouriteStore(dependencies, user.id);
+  await store.getState().sync();
+  const getItem = jest.spyOn(storage, 'getItem');
+
+  await store.getState().setFavourite(place.id, true);
+  while (!(await readStoredPlace(storage, place.id))) await setTimeout(20);
+
+  expect(getItem).not.toHaveBeenCalledWith(`cache:place:${otherPlace.id}`);
 });
 
 test('a failed download keeps the stored list', async () => {
