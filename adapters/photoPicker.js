@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
+import { createReasonError } from '../common/firebase/errors';
 
 const MAX_EDGE_PIXELS = 1600;
 const MAX_BYTE_COUNT = 1_000_000;
@@ -74,9 +75,7 @@ export const photoPicker = {
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) {
-      throw Object.assign(new Error('The camera permission was denied'), {
-        reason: 'cameraDenied',
-      });
+      throw createReasonError('cameraDenied', 'The camera permission was denied');
     }
     return processResult(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }), 1);
   },

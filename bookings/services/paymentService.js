@@ -1,7 +1,7 @@
 import { toMinorUnits } from '@wendwell/functions/domain/money';
 import { randomUUID } from 'expo-crypto';
 import { callFunction } from '../../common/firebase/callFunction';
-import { createReasonError, isRefusal } from '../../common/firebase/errors';
+import { isRefusal } from '../../common/firebase/errors';
 import { getAccountKey, writeJson } from '../../common/storage/jsonStorage';
 import { createCardToken } from './cardTokenService';
 
@@ -33,9 +33,7 @@ export async function payForBooking(dependencies, { userId, place, request, quot
   const paymentToken = await createCardToken(dependencies, { card, minorUnits, currency });
 
   const payment = { bookingId: randomUUID(), placeName: place.name };
-  await writeJson(dependencies.storage, getPendingPaymentKey(userId), payment).catch((error) => {
-    throw createReasonError('storageFull', `Could not store bookingId: ${error.message}`);
-  });
+  await writeJson(dependencies.storage, getPendingPaymentKey(userId), payment);
 
   const outcome = await createBooking(dependencies.firebaseClient, {
     ...request,

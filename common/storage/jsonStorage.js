@@ -37,14 +37,21 @@ export async function removeKeys(storage, keys) {
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
-/** Writes data that exists nowhere else. When storage is full, it evicts the cache and retries. */
+async function evictCacheAndWrite(storage, key, text) {
+  await removeKeys(storage, await listKeys(storage, CACHE_PREFIX));
+  await storage.setItem(key, text);
+}
+
+/**
+ * Writes data that exists nowhere else. When storage is full, it evicts the cache and retries.
+ * Rejects with reason `storageFull` when that fails too.
+ */
 export async function writeJson(storage, key, value) {
   const text = JSON.stringify(value);
   try {
     await storage.setItem(key, text);
   } catch {
-    await removeKeys(storage, await listKeys(storage, CACHE_PREFIX));
-    await storage.setItem(key, text).catch((error) => {
+    await evictCacheAndWrite(storage, key, text).catch((error) => {
       throw createReasonError('storageFull', `Cannot write key ${key}: ${error.message}`);
     });
   }
