@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
+import GuidelinesRow from './GuidelinesRow';
 
 export default function PolicyLinks() {
   const { t } = useTranslation();
@@ -9,11 +10,7 @@ export default function PolicyLinks() {
 
   return (
     <ListGroup>
-      <ListRow
-        icon="book"
-        title={t('guidelines.title')}
-        onPress={() => navigation.navigate('Guidelines')}
-      />
+      <GuidelinesRow />
       <ListRow
         icon="lock-closed"
         title={t('privacy.title')}

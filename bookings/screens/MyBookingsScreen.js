@@ -5,6 +5,7 @@ import QueryList from '../../common/components/QueryList';
 import Screen from '../../common/components/Screen';
 import SectionHeader from '../../common/components/SectionHeader';
 import SkeletonRows from '../../common/components/SkeletonRows';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import { spacing } from '../../common/theme/theme';
 import BookingCard from '../components/BookingCard';
 import PendingPaymentBanner from '../components/PendingPaymentBanner';
@@ -25,6 +26,7 @@ function listItems(bookings) {
 
 export default function MyBookingsScreen({ navigation }) {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
   const bookingsQuery = useBookings();
   const [pendingPayment] = usePendingPayment();
 
@@ -59,7 +61,7 @@ export default function MyBookingsScreen({ navigation }) {
             title={t('bookings.emptyTitle')}
             message={t('bookings.emptyMessage')}
             actionLabel={t('places.explore')}
-            onAction={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+            onAction={openExplore}
           />
         }
       />

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../common/components/ConfirmSheet';
 import EmptyState from '../../common/components/EmptyState';
 import Screen from '../../common/components/Screen';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import OfflineAreaCard from '../components/OfflineAreaCard';
 import { useOfflineAreas, useVisibleOfflineAreas } from '../hooks/useOfflineAreas';
 
-export default function OfflineAreasScreen({ navigation }) {
+export default function OfflineAreasScreen() {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
   const areas = useVisibleOfflineAreas();
   const removeArea = useOfflineAreas((state) => state.removeArea);
   const [areaToDelete, setAreaToDelete] = useState(null);
@@ -16,7 +18,6 @@ export default function OfflineAreasScreen({ navigation }) {
     mutationFn: () => removeArea(areaToDelete.id),
     onSuccess: () => setAreaToDelete(null),
   });
-  const openExplore = (params) => navigation.popTo('Tabs', { screen: 'Explore', params });
 
   return (
     <Screen title={t('offlineAreas.title')}>

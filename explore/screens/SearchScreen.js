@@ -6,6 +6,7 @@ import Chip from '../../common/components/Chip';
 import ChipRow from '../../common/components/ChipRow';
 import Screen from '../../common/components/Screen';
 import SearchInput from '../../common/components/SearchInput';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import { useRecordUsage } from '../../common/hooks/useRecordUsage';
 import { spacing } from '../../common/theme/theme';
 import ImpactTagChips from '../../places/components/ImpactTagChips';
@@ -26,8 +27,9 @@ function parseParams({ category = null, shouldOpenFilters = false } = {}) {
   return { initialFilters: { ...NO_FILTERS, category }, shouldOpenFilters };
 }
 
-export default function SearchScreen({ navigation, route }) {
+export default function SearchScreen({ route }) {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
   const { initialFilters, shouldOpenFilters } = parseParams(route.params);
   const [queryText, setQueryText] = useState('');
   const [filters, setFilters] = useState(initialFilters);
@@ -47,7 +49,7 @@ export default function SearchScreen({ navigation, route }) {
 
   function handleOpenTown({ bounds }) {
     recordSearch();
-    navigation.popTo('Tabs', { screen: 'Explore', params: { bounds, category: filters.category } });
+    openExplore({ bounds, category: filters.category });
   }
 
   return (

@@ -5,13 +5,15 @@ import EmptyState from '../../common/components/EmptyState';
 import IconButton from '../../common/components/IconButton';
 import QueryList from '../../common/components/QueryList';
 import Screen from '../../common/components/Screen';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import PlaceRow from '../components/PlaceRow';
 import ShareFavouritesSheet from '../components/ShareFavouritesSheet';
 import { useFavouriteSummariesQuery } from '../hooks/useFavourites';
 import { useUserLocation } from '../hooks/useUserLocation';
 
-export default function FavouritesScreen({ navigation }) {
+export default function FavouritesScreen() {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
   const favouritesQuery = useFavouriteSummariesQuery();
   const { position } = useUserLocation();
   const [isSharing, setIsSharing] = useState(false);
@@ -44,7 +46,7 @@ export default function FavouritesScreen({ navigation }) {
             title={t('favourites.emptyTitle')}
             message={t('favourites.emptyMessage')}
             actionLabel={t('places.explore')}
-            onAction={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+            onAction={openExplore}
           />
         }
       />

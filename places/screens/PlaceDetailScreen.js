@@ -5,14 +5,16 @@ import QueryContent from '../../common/components/QueryContent';
 import Screen from '../../common/components/Screen';
 import Skeleton from '../../common/components/Skeleton';
 import SkeletonRows from '../../common/components/SkeletonRows';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import { useRecordUsage } from '../../common/hooks/useRecordUsage';
 import { radii } from '../../common/theme/theme';
 import PlaceDetail from '../components/detail/PlaceDetail';
 import { usePlace } from '../hooks/usePlace';
 import { usePlaceSummary } from '../hooks/usePlaceIndex';
 
-export default function PlaceDetailScreen({ navigation, route }) {
+export default function PlaceDetailScreen({ route }) {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
   const { placeId } = route.params;
   const placeQuery = usePlace(placeId);
   const summary = usePlaceSummary(placeId);
@@ -42,7 +44,7 @@ export default function PlaceDetailScreen({ navigation, route }) {
             title={t('places.removedTitle')}
             message={t('places.removedMessage')}
             actionLabel={t('places.explore')}
-            onAction={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+            onAction={openExplore}
           />
         )}
       </QueryContent>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import GuidelinesRow from '../../auth/components/GuidelinesRow';
 import EmptyState from '../../common/components/EmptyState';
 import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
@@ -47,11 +48,7 @@ export default function VotingQueue() {
           title={t('voting.ownVotes')}
           onPress={() => navigation.navigate('OwnVotes')}
         />
-        <ListRow
-          icon="book"
-          title={t('guidelines.title')}
-          onPress={() => navigation.navigate('Guidelines')}
-        />
+        <GuidelinesRow />
       </ListGroup>
       {queue.nextPlace && (
         <PlaceCover place={queue.nextPlace} isFullSize style={styles.preloadedCover} />

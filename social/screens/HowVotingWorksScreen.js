@@ -4,12 +4,12 @@ import {
   VOTER_MIN_PLACE_COUNT,
 } from '@wendwell/functions/domain/voting';
 import { useTranslation } from 'react-i18next';
+import GuidelinesRow from '../../auth/components/GuidelinesRow';
 import { useOwnProfile } from '../../auth/hooks/useOwnProfile';
 import AppText from '../../common/components/AppText';
 import ArticleSection from '../../common/components/ArticleSection';
 import Button from '../../common/components/Button';
 import ListGroup from '../../common/components/ListGroup';
-import ListRow from '../../common/components/ListRow';
 import Screen from '../../common/components/Screen';
 import { useOpenAddPlace } from '../../places/hooks/useOpenAddPlace';
 
@@ -48,11 +48,7 @@ export default function HowVotingWorksScreen({ navigation }) {
         />
       ))}
       <ListGroup>
-        <ListRow
-          icon="book"
-          title={t('guidelines.title')}
-          onPress={() => navigation.navigate('Guidelines')}
-        />
+        <GuidelinesRow />
       </ListGroup>
     </Screen>
   );

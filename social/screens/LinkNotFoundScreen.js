@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../common/components/EmptyState';
 import Screen from '../../common/components/Screen';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 
-export default function LinkNotFoundScreen({ navigation }) {
+export default function LinkNotFoundScreen() {
   const { t } = useTranslation();
+  const openExplore = useOpenExplore();
 
   return (
     <Screen title={t('common.appName')}>
@@ -14,7 +16,7 @@ export default function LinkNotFoundScreen({ navigation }) {
         message={t('links.notFoundMessage')}
         actionLabel={t('links.explore')}
         actionIcon="compass-outline"
-        onAction={() => navigation.popTo('Tabs', { screen: 'Explore' })}
+        onAction={openExplore}
       />
     </Screen>
   );

@@ -3,11 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import GuidelinesRow from '../../auth/components/GuidelinesRow';
 import { useUserId } from '../../auth/hooks/useSession';
 import Button from '../../common/components/Button';
 import ErrorBanner from '../../common/components/ErrorBanner';
 import ListGroup from '../../common/components/ListGroup';
-import ListRow from '../../common/components/ListRow';
 import Screen from '../../common/components/Screen';
 import PlaceFormFields from '../../places/components/form/PlaceFormFields';
 import PlaceStatusBanner from '../../places/components/detail/PlaceStatusBanner';
@@ -29,7 +29,7 @@ function getInitialValues(draft, rejectedPlace) {
 }
 
 /** Starts empty, from the draft `params.draftId`, or from a copy of `params.rejectedPlace`. */
-export default function AddPlaceScreen({ navigation, route: { params = {} } }) {
+export default function AddPlaceScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
   const userId = useUserId();
   const [draftId] = useState(() => params.draftId ?? randomUUID());
@@ -66,11 +66,7 @@ export default function AddPlaceScreen({ navigation, route: { params = {} } }) {
         shouldLocate={initialValues.lat === null}
       />
       <ListGroup>
-        <ListRow
-          icon="book"
-          title={t('guidelines.title')}
-          onPress={() => navigation.navigate('Guidelines')}
-        />
+        <GuidelinesRow />
       </ListGroup>
       {submission.duplicates.length > 0 && (
         <DuplicateSheet

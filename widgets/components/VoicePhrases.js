@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListGroup from '../../common/components/ListGroup';
 import ListRow from '../../common/components/ListRow';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import { CATEGORY_ICONS } from '../../common/theme/categoryIcons';
 
 const EXAMPLE_TOWNS_BY_CATEGORY = { restaurant: 'Ubud', accommodation: 'Kyoto', activity: 'Cusco' };
@@ -9,8 +9,7 @@ const EXAMPLE_TOWNS_BY_CATEGORY = { restaurant: 'Ubud', accommodation: 'Kyoto', 
 /** What to say. A tap opens Explore as the phrase would. */
 export default function VoicePhrases() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openExplore = (params) => navigation.popTo('Tabs', { screen: 'Explore', params });
+  const openExplore = useOpenExplore();
 
   return (
     <ListGroup>

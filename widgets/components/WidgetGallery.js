@@ -3,6 +3,7 @@ import { useLocales } from 'expo-localization';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../common/dependencies';
+import { useOpenExplore } from '../../common/hooks/useOpenExplore';
 import LandscapeIllustration from '../../common/illustrations/LandscapeIllustration';
 import { radii, spacing } from '../../common/theme/theme';
 import { usePlaceIndex } from '../../places/hooks/usePlaceIndex';
@@ -13,6 +14,7 @@ import WidgetPreview from './WidgetPreview';
 
 /** Both widgets with live data, and the location request that the nearest place needs. */
 export default function WidgetGallery() {
+  const openExplore = useOpenExplore();
   const navigation = useNavigation();
   const { location } = useDependencies();
   const [{ measurementSystem }] = useLocales();
@@ -35,7 +37,7 @@ export default function WidgetGallery() {
   function handleWidgetPress({ state, placeId }) {
     if (state === 'place') navigation.push('PlaceDetail', { placeId });
     else if (state === 'noLocation') handleEnableLocation();
-    else navigation.popTo('Tabs', { screen: 'Explore' });
+    else openExplore();
   }
 
   return (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { normalizeWebUrl } from '@wendwell/functions/domain/url';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useUserId } from '../../../auth/hooks/useSession';
 import { useSignedInAction } from '../../../auth/hooks/useSignedInAction';
 import AppText from '../../../common/components/AppText';
 import Card from '../../../common/components/Card';
@@ -10,6 +9,7 @@ import Icon from '../../../common/components/Icon';
 import { useShowToast } from '../../../common/components/ToastProvider';
 import { useDependencies } from '../../../common/dependencies';
 import { spacing } from '../../../common/theme/theme';
+import { useIsOwnPlace } from '../../hooks/useIsOwnPlace';
 import { useSharePlace } from '../../hooks/useSharePlaces';
 import { getDirectionsUrl } from '../../services/placeLinks';
 
@@ -17,14 +17,13 @@ export default function PlaceActions({ place, isPublished }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { browser } = useDependencies();
-  const userId = useUserId();
   const showToast = useShowToast();
   const sharePlace = useSharePlace();
   const handleReport = useSignedInAction(() =>
     navigation.navigate('ReportPlace', { placeId: place.id }),
   );
   const websiteUrl = normalizeWebUrl(place.website);
-  const isOwnPlace = userId !== null && place.submittedBy === userId;
+  const isOwnPlace = useIsOwnPlace(place);
 
   function handleOpenFailure() {
     showToast({ icon: 'alert-circle', message: t('places.openFailed') });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUserId } from '../../../auth/hooks/useSession';
 import { useSignedInAction } from '../../../auth/hooks/useSignedInAction';
 import AppText from '../../../common/components/AppText';
 import Button from '../../../common/components/Button';
@@ -10,14 +9,14 @@ import ListRow from '../../../common/components/ListRow';
 import ProgressBar from '../../../common/components/ProgressBar';
 import { spacing } from '../../../common/theme/theme';
 import { formatDate } from '../../../common/translations/formatters';
+import { useIsOwnPlace } from '../../hooks/useIsOwnPlace';
 import { useOwnVisitConfirmation } from '../../hooks/useVisitConfirmation';
 import ConfirmVisitSheet from './ConfirmVisitSheet';
 
 /** When travellers last confirmed the place, how many saw each impact tag, and "I was here". */
 export default function PlaceVisits({ place }) {
   const { t } = useTranslation();
-  const userId = useUserId();
-  const isOwnPlace = userId !== null && place.submittedBy === userId;
+  const isOwnPlace = useIsOwnPlace(place);
 
   return (
     <Card isPadded={false}>
